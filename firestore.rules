@@ -102,8 +102,8 @@ service cloud.firestore {
     }
 
     // Consent may travel in the same batch as the first pings.
-    function consentsAfterWrite(driverId) {
-      return getAfter(consentOf(driverId)).data.enabled == true;
+    function consentAfterWrite(driverId) {
+      return getAfter(consentOf(driverId)).data;
     }
 
     match /organizations/{orgId} {
@@ -188,12 +188,13 @@ service cloud.firestore {
       allow update: if isAssignedDriver() && movesForward(resource.data, request.resource.data);
     }
 
+    // No phone times are compared: a clock can jump, and "off" must always be accepted.
     match /consents/{driverId} {
       function isConsent(consent) {
-        return writesOwn(driverId, ['enabled', 'consentedAt', 'lastChangedAt', 'receivedAt'])
+        return writesOwn(driverId, ['enabled', 'periodId', 'consentedAt', 'lastChangedAt', 'receivedAt'])
           && consent.enabled is bool
-          && (consent.consentedAt is timestamp
-            || (consent.consentedAt == null && consent.enabled == false))
+          && isId(consent.periodId)
+          && consent.consentedAt is timestamp
           && consent.lastChangedAt is timestamp
           && consent.receivedAt == request.time;
       }
@@ -216,7 +217,8 @@ service cloud.firestore {
       function isPosition(position) {
         return writesOwn(driverId, ['ping', 'receivedAt'])
           && position.receivedAt == request.time
-          && (position.ping == null || (isPing(position.ping) && consentsAfterWrite(driverId)));
+          && (position.ping == null
+            || (isPing(position.ping) && consentAfterWrite(driverId).enabled == true));
       }
 
       // No `list`: a query cannot check each driver's consent.
@@ -416,14 +418,32 @@ service cloud.firestore {
           && request.resource.data.readAt >= resource.data.readAt;
       }
 
+      // Written with each change of consent. A period cannot reopen, so a late "on" cannot undo
+      // its "off".
+      match /sharingPeriods/{periodId} {
+        function isSharingPeriod(period) {
+          return writesOwn(driverId, ['startedAt', 'endedAt', 'receivedAt'])
+            && isId(periodId)
+            && period.startedAt is timestamp
+            && (period.endedAt == null || period.endedAt is timestamp)
+            && period.receivedAt == request.time;
+        }
+
+        allow read: if isActiveDriver(driverId) || isDispatchOf(resource.data.orgId);
+        allow create: if isSharingPeriod(request.resource.data);
+        allow update: if isSharingPeriod(request.resource.data)
+          && request.resource.data.endedAt != null;
+      }
+
       match /pingBatches/{batchId} {
         function isPingBatch(batch) {
-          return writesOwn(driverId, ['pings', 'expiresAt', 'receivedAt'])
+          return writesOwn(driverId, ['periodId', 'pings', 'expiresAt', 'receivedAt'])
             && isId(batchId)
             && isList(batch.pings, 1, 20)
             && batch.expiresAt is timestamp
             && batch.receivedAt == request.time
-            && consentsAfterWrite(driverId);
+            && consentAfterWrite(driverId).enabled == true
+            && consentAfterWrite(driverId).periodId == batch.periodId;
         }
 
         allow read: if isActiveDriver(driverId) || isDispatchOf(resource.data.orgId);
