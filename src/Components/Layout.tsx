@@ -1,0 +1,70 @@
+import type {ReactElement, ReactNode} from 'react';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ViewProps,
+} from 'react-native';
+import {SPACE, type Space} from '../constant/tokens';
+
+interface Props extends ViewProps {
+  gap?: Space;
+  /** Takes the room that is left. */
+  grow?: boolean;
+}
+
+export function Column({
+  gap = 'none',
+  grow,
+  style,
+  ...rest
+}: Props): ReactElement {
+  return (
+    <View {...rest} style={[{gap: SPACE[gap]}, grow && styles.grow, style]} />
+  );
+}
+
+export function Row({
+  gap = 'sm',
+  wrap,
+  style,
+  ...rest
+}: Props & {wrap?: boolean}): ReactElement {
+  return (
+    <Column
+      {...rest}
+      gap={gap}
+      style={[styles.row, wrap && styles.wrap, style]}
+    />
+  );
+}
+
+const NARROWEST_TEXT = 116;
+
+/** Text with something beside it, which drops below when the text would be squeezed. */
+export function Split({
+  children,
+  aside,
+}: {
+  children: ReactNode;
+  aside?: ReactNode;
+}): ReactElement {
+  const {fontScale} = useWindowDimensions();
+  return (
+    <View style={[styles.row, styles.wrap, styles.split]}>
+      <View style={[styles.main, {flexBasis: NARROWEST_TEXT * fontScale}]}>
+        {children}
+      </View>
+      {aside ? <View style={styles.aside}>{aside}</View> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grow: {flex: 1},
+  row: {flexDirection: 'row', alignItems: 'center'},
+  wrap: {flexWrap: 'wrap'},
+  split: {columnGap: SPACE.sm, rowGap: SPACE.xs},
+  main: {flexGrow: 1, flexShrink: 1},
+  aside: {maxWidth: '100%'},
+});

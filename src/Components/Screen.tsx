@@ -1,0 +1,92 @@
+import type {ReactElement, ReactNode, Ref} from 'react';
+import {
+  KeyboardAvoidingView,
+  View,
+  type ScrollView,
+  type ScrollViewProps,
+} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {SIZE, SPACE} from '../constant/tokens';
+import {themedStyles} from '../hooks';
+import {Header, type HeaderProps} from './Header';
+import {Column} from './Layout';
+import {ScrollArea} from './ScrollArea';
+
+interface Props
+  extends
+    HeaderProps,
+    Pick<ScrollViewProps, 'refreshControl' | 'scrollEnabled'> {
+  children: ReactNode;
+  /** Pinned under the thumb, and above the keyboard. */
+  footer?: ReactNode;
+  /** False for content that scrolls by itself, which then also gets no gutter. */
+  scroll?: boolean;
+  scrollRef?: Ref<ScrollView>;
+}
+
+export function Screen({
+  children,
+  footer,
+  scroll = true,
+  scrollRef,
+  scrollEnabled,
+  refreshControl,
+  ...header
+}: Props): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  // On a tab, the tab bar keeps clear of the home bar.
+  const homeBar = header.back ? insets.bottom : 0;
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-homeBar}
+      style={[
+        styles.screen,
+        {
+          paddingTop: insets.top,
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+        },
+      ]}>
+      <Header {...header} />
+      {scroll ? (
+        <ScrollArea
+          ref={scrollRef}
+          scrollEnabled={scrollEnabled}
+          refreshControl={refreshControl}
+          contentContainerStyle={[
+            styles.content,
+            {paddingBottom: SPACE.lg + (footer ? 0 : homeBar)},
+          ]}>
+          {children}
+        </ScrollArea>
+      ) : (
+        <Column grow>{children}</Column>
+      )}
+      {footer ? (
+        <View style={[styles.footer, {paddingBottom: SPACE.md + homeBar}]}>
+          {footer}
+        </View>
+      ) : null}
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  screen: {flex: 1, backgroundColor: colors.background},
+  content: {
+    flexGrow: 1,
+    gap: SPACE.md,
+    paddingTop: SPACE.xs,
+    paddingHorizontal: SPACE.lg,
+  },
+  footer: {
+    gap: SPACE.sm,
+    paddingTop: SPACE.md,
+    paddingHorizontal: SPACE.lg,
+    borderTopWidth: SIZE.line,
+    borderTopColor: colors.divider,
+    backgroundColor: colors.card,
+  },
+}));

@@ -1,0 +1,19 @@
+import type {ReactElement, ReactNode} from 'react';
+import {Split} from './Layout';
+import {Text} from './Text';
+
+export function SectionTitle({
+  title,
+  trailing,
+}: {
+  title: string;
+  trailing?: ReactNode;
+}): ReactElement {
+  return (
+    <Split aside={trailing}>
+      <Text role="heading" variant="strong">
+        {title}
+      </Text>
+    </Split>
+  );
+}

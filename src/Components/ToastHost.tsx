@@ -1,0 +1,68 @@
+import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+import {useReducedMotion} from 'react-native-reanimated';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import Toast, {type ToastConfig} from 'react-native-toast-message';
+import {TONES} from '../constant/palette';
+import {RADIUS, SIZE, SPACE} from '../constant/tokens';
+import {SECOND} from '../domain/time';
+import {usePalette} from '../hooks';
+import type {ToastTone} from '../hooks/toast';
+import {TONE_ICONS} from './Banner';
+import {Icon} from './Icon';
+import {Row} from './Layout';
+import {Text} from './Text';
+
+function Pill({tone, text}: {tone: ToastTone; text?: string}): ReactElement {
+  const {colors} = usePalette();
+  const {ink, fill} = TONES[tone];
+  return (
+    <Row
+      style={[
+        styles.pill,
+        {backgroundColor: colors[fill], borderColor: colors[ink]},
+      ]}>
+      <Icon name={TONE_ICONS[tone]} color={ink} />
+      <Text role="alert" variant="strong" color={ink} style={styles.text}>
+        {text}
+      </Text>
+    </Row>
+  );
+}
+
+function pill(tone: ToastTone): ToastConfig[string] {
+  // The library only moves a dismissed toast off screen, where a screen reader would still find it.
+  return ({isVisible, text1}) => isVisible && <Pill tone={tone} text={text1} />;
+}
+
+const PILLS: Record<ToastTone, ToastConfig[string]> = {
+  info: pill('info'),
+  success: pill('success'),
+  warning: pill('warning'),
+  danger: pill('danger'),
+};
+
+/** Draws what `showToast` shows, just under the header. */
+export function ToastHost(): ReactElement {
+  const {top} = useSafeAreaInsets();
+  const still = useReducedMotion();
+  return (
+    <Toast
+      config={PILLS}
+      topOffset={top + SIZE.target + SPACE.lg}
+      visibilityTime={5 * SECOND}
+      animationConfig={still ? {type: 'timing', duration: 0} : undefined}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    maxWidth: '92%',
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.md,
+    borderRadius: RADIUS.sheet,
+    borderWidth: SIZE.line,
+  },
+  text: {flexShrink: 1},
+});

@@ -1,0 +1,14 @@
+export {showToast} from './toast';
+export {useAction} from './useAction';
+export {useAnnouncement} from './useAnnouncement';
+export {useAppSelector} from './useAppSelector';
+export {useDependencies} from './useDependencies';
+export {useLanguage} from './useLanguage';
+export {useLinks} from './useLinks';
+export {useNow} from './useNow';
+export {themedStyles, usePalette} from './usePalette';
+export {useSession} from './useSession';
+export {useSignal} from './useSignal';
+export {useTimeFormat} from './useTimeFormat';
+export {useTypedText} from './useTypedText';
+export {useWorkspace} from './useWorkspace';

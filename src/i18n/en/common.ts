@@ -1,0 +1,28 @@
+export const common = {
+  appName: 'Porchlight',
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  done: 'Done',
+  save: 'Save',
+  retry: 'Retry',
+  loading: 'Loading',
+  openSettings: 'Open settings',
+  today: 'Today',
+  yesterday: 'Yesterday',
+  saveFailed:
+    'Could not save on this phone. Free up some storage and try again.',
+  cannotCall:
+    'This phone cannot place calls. Dial the number on another phone.',
+  cannotNavigate: 'No maps app opened. Install one and try again.',
+  tooLong_one: 'Too long by {{count}} character.',
+  tooLong_other: 'Too long by {{count}} characters.',
+  languages: {en: 'English', es: 'Español'},
+  task: {delivery: 'Delivery', fitting: 'Fitting', pickup: 'Pickup'},
+  offline: {
+    title: 'Offline.',
+    lastSynced: 'Last synced {{time}}.',
+    waiting_one: '{{count}} change waiting.',
+    waiting_other: '{{count}} changes waiting.',
+  },
+};

@@ -1,0 +1,31 @@
+import type {common as english} from '../en/common';
+
+export const common: typeof english = {
+  appName: 'Porchlight',
+  back: 'Atrás',
+  cancel: 'Cancelar',
+  close: 'Cerrar',
+  done: 'Listo',
+  save: 'Guardar',
+  retry: 'Reintentar',
+  loading: 'Cargando',
+  openSettings: 'Abrir ajustes',
+  today: 'Hoy',
+  yesterday: 'Ayer',
+  saveFailed:
+    'No se pudo guardar en este teléfono. Libere espacio e inténtelo de nuevo.',
+  cannotCall:
+    'Este teléfono no puede hacer llamadas. Marque el número en otro teléfono.',
+  cannotNavigate:
+    'No se abrió ninguna app de mapas. Instale una e inténtelo de nuevo.',
+  tooLong_one: 'Sobra {{count}} carácter.',
+  tooLong_other: 'Sobran {{count}} caracteres.',
+  languages: {en: 'English', es: 'Español'},
+  task: {delivery: 'Entrega', fitting: 'Ajuste', pickup: 'Recogida'},
+  offline: {
+    title: 'Sin conexión.',
+    lastSynced: 'Última sincronización: {{time}}.',
+    waiting_one: '{{count}} cambio en espera.',
+    waiting_other: '{{count}} cambios en espera.',
+  },
+};

@@ -1,0 +1,19 @@
+import {account} from './account';
+import {common} from './common';
+import {day} from './day';
+import {messages} from './messages';
+import {proof} from './proof';
+import {sharing} from './sharing';
+import {signIn} from './signIn';
+import {stop} from './stop';
+
+export const es = {
+  account,
+  common,
+  day,
+  messages,
+  proof,
+  sharing,
+  signIn,
+  stop,
+};
