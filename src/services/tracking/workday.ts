@@ -1,0 +1,20 @@
+import {isOpen} from '../../domain/route';
+import type {Day} from '../day/types';
+
+/** The route with the stop in hand, or else the latest one that was started. */
+export function routeInHand({routes, stops}: Day): string | null {
+  const started = routes
+    .filter(route => route.status === 'in_progress')
+    .reverse();
+  const withStopInHand = started.find(route =>
+    route.stopIds.some(
+      id => stops[id]?.status === 'en_route' || stops[id]?.status === 'arrived',
+    ),
+  );
+  return (withStopInHand ?? started[0])?.id ?? null;
+}
+
+/** Whether a route of today, or one left from an earlier day, still has stops to visit. */
+export function hasWorkLeft({routes, today}: Day): boolean {
+  return routes.some(route => route.date <= today && isOpen(route.status));
+}
