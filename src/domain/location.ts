@@ -26,7 +26,6 @@ export const sharingPeriodSchema = z.object({
 });
 export type SharingPeriod = z.infer<typeof sharingPeriodSchema>;
 
-/** Also the shape of a driver's latest position. */
 export const pingSchema = z.object({
   routeId: id.nullable(),
   lat: latitude,
@@ -36,6 +35,9 @@ export const pingSchema = z.object({
   recordedAt: instant,
 });
 export type Ping = z.infer<typeof pingSchema>;
+
+/** A driver's latest ping, or `null` from each change of consent until the next ping. */
+export const positionSchema = z.object({ping: pingSchema.nullable()});
 
 export const pingBatchSchema = z.object({
   /** Accepted only while the consent names this period. */
