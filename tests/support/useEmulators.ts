@@ -1,0 +1,3 @@
+import {emulatorEnvironment} from '../../dev/stack/addresses';
+
+Object.assign(process.env, emulatorEnvironment);
