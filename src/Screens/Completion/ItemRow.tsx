@@ -1,0 +1,64 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {Checkbox, Column, Split, Text} from '../../Components';
+import {SPACE} from '../../constant/tokens';
+import {describeItem} from '../Proof/describeItem';
+import {SerialButton} from './SerialButton';
+import {Stepper} from './Stepper';
+import {useItem, type ItemProps} from './useItem';
+
+export function ItemRow({draft, item}: ItemProps): ReactElement {
+  const {t} = useTranslation();
+  const {answer, recorded, change} = useItem({draft, item});
+  const remarks =
+    answer.quantity !== null &&
+    describeItem(t, recorded, draft.visit.stop.taskType);
+  const serial = answer.serial ?? item.serial;
+  const detail = serial ? (
+    <>
+      <Text variant="mono" color="muted">
+        {serial}
+      </Text>
+      {remarks ? `\n${remarks}` : null}
+    </>
+  ) : (
+    remarks
+  );
+  const controls = (
+    <Column style={styles.controls}>
+      {item.quantity > 1 &&
+        (answer.quantity === null ? (
+          <Text variant="strong">{`× ${item.quantity}`}</Text>
+        ) : (
+          <Stepper
+            item={item}
+            value={answer.quantity}
+            onChange={quantity => change({quantity})}
+          />
+        ))}
+      {item.serial !== null && answer.quantity !== 0 && (
+        <SerialButton
+          itemName={item.name}
+          expected={item.serial}
+          actual={answer.serial}
+          onChange={actual => change({serial: actual})}
+        />
+      )}
+    </Column>
+  );
+  return (
+    <Split aside={controls}>
+      <Checkbox
+        label={item.name}
+        detail={detail}
+        checked={recorded.actualQuantity > 0}
+        onChange={checked => change({quantity: checked ? item.quantity : null})}
+      />
+    </Split>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: {alignItems: 'flex-end', paddingVertical: SPACE.xs},
+});

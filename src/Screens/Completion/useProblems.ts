@@ -1,0 +1,69 @@
+import {useRef, useState, type RefObject} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Keyboard, type ScrollView, type ViewProps} from 'react-native';
+import {
+  findProblems,
+  findSigningProblems,
+  type FormSection,
+  type ProblemCode,
+} from '../../domain/draft/problems';
+import type {Draft} from '../../domain/draft/types';
+import {LIMITS} from '../../domain/limits';
+import {useDependencies} from '../../hooks';
+
+const CHECKS = {sign: findSigningProblems, submit: findProblems};
+type Step = keyof typeof CHECKS;
+
+/** A form's problems stay out of sight until the driver tries a step that they block. */
+export interface Problems {
+  count: number;
+  has(code: ProblemCode, itemId?: string): boolean;
+  message(
+    code: Exclude<ProblemCode, 'unanswered' | 'nothingDone'>,
+    itemId?: string,
+  ): string | null;
+  /** If the step is blocked, shows why and scrolls there. */
+  allow(step: Step): boolean;
+  scrollRef: RefObject<ScrollView | null>;
+  /** The `onLayout` of a section, which must be a direct child of the scroll view. */
+  place(section: FormSection): ViewProps['onLayout'];
+}
+
+export interface SectionProps {
+  draft: Draft;
+  problems: Problems;
+}
+
+export function useProblems(draft: Draft): Problems {
+  const {t} = useTranslation();
+  const {haptics} = useDependencies().ports;
+  const [blocked, setBlocked] = useState<Step | null>(null);
+  const scrollRef = useRef<ScrollView>(null);
+  const tops = useRef<Partial<Record<FormSection, number>>>({});
+  const shown = blocked ? CHECKS[blocked](draft) : [];
+  const has: Problems['has'] = (code, itemId) =>
+    shown.some(
+      problem => problem.code === code && problem.itemId === (itemId ?? null),
+    );
+
+  return {
+    count: shown.length,
+    has,
+    message: (code, itemId) =>
+      has(code, itemId) ? t(`proof.problems.${code}`, LIMITS) : null,
+    allow(step) {
+      const [first] = CHECKS[step](draft);
+      Keyboard.dismiss();
+      setBlocked(first ? step : null);
+      if (first) {
+        haptics.play('warning');
+        scrollRef.current?.scrollTo({y: tops.current[first.section]});
+      }
+      return !first;
+    },
+    scrollRef,
+    place: section => event => {
+      tops.current[section] = event.nativeEvent.layout.y;
+    },
+  };
+}
