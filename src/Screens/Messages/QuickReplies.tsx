@@ -1,0 +1,33 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {ChoiceChip, ScrollArea} from '../../Components';
+import {SPACE} from '../../constant/tokens';
+
+/** A tap fills the composer and sends nothing, so a bump in the van does no harm. */
+export function QuickReplies({
+  onChoose,
+}: {
+  onChoose(text: string): void;
+}): ReactElement {
+  const {t} = useTranslation();
+  const replies = Object.values(
+    t('messages.quickReplies', {returnObjects: true}),
+  );
+  return (
+    <ScrollArea
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.strip}
+      contentContainerStyle={styles.chips}>
+      {replies.map(reply => (
+        <ChoiceChip key={reply} label={reply} onPress={() => onChoose(reply)} />
+      ))}
+    </ScrollArea>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: {flexGrow: 0, marginHorizontal: -SPACE.lg},
+  chips: {gap: SPACE.sm, paddingHorizontal: SPACE.lg},
+});
