@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {SIZE, SPACE} from '../constant/tokens';
+import {LARGEST_SCALE, SIZE, SPACE} from '../constant/tokens';
 import {IconButton} from './IconButton';
 import {Column, Row, Split} from './Layout';
 import {Text} from './Text';
@@ -18,9 +18,6 @@ export interface HeaderProps {
   /** An `IconButton`. */
   action?: ReactNode;
 }
-
-/** The header stays on screen, so at full size it would leave little room for the content. */
-const LARGEST_SCALE = 1.4;
 
 function BackButton(): ReactElement {
   const {t} = useTranslation();

@@ -3,6 +3,7 @@ import {KeyboardAvoidingView, Modal, StyleSheet, View} from 'react-native';
 import {useReducedMotion} from 'react-native-reanimated';
 import {themedStyles} from '../hooks';
 import {PrivacyCover} from './Cover';
+import {TapGuard} from './TapGuard';
 import {ToastHost} from './ToastHost';
 
 interface Props {
@@ -44,6 +45,7 @@ export function Overlay({
         onAccessibilityEscape={onClose}>
         {children}
       </KeyboardAvoidingView>
+      <TapGuard key={label} />
       <ToastHost />
       <PrivacyCover />
     </Modal>

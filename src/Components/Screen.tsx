@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import type {ReactElement, ReactNode, Ref} from 'react';
 import {
   KeyboardAvoidingView,
@@ -11,6 +12,7 @@ import {themedStyles} from '../hooks';
 import {Header, type HeaderProps} from './Header';
 import {Column} from './Layout';
 import {ScrollArea} from './ScrollArea';
+import {TapGuard} from './TapGuard';
 
 interface Props
   extends
@@ -19,14 +21,22 @@ interface Props
   children: ReactNode;
   /** Pinned under the thumb, and above the keyboard. */
   footer?: ReactNode;
+  /** Change it when the footer's buttons change, so that a double tap cannot reach the new ones. */
+  footerKey?: string;
   /** False for content that scrolls by itself, which then also gets no gutter. */
   scroll?: boolean;
   scrollRef?: Ref<ScrollView>;
 }
 
+/** Every screen's main action is in the same place, so each arrival at a screen is guarded. */
+function ArrivalGuard(): ReactElement {
+  return <TapGuard key={String(useIsFocused())} />;
+}
+
 export function Screen({
   children,
   footer,
+  footerKey,
   scroll = true,
   scrollRef,
   scrollEnabled,
@@ -67,6 +77,7 @@ export function Screen({
       {footer ? (
         <View style={[styles.footer, {paddingBottom: SPACE.md + homeBar}]}>
           {footer}
+          <ArrivalGuard key={footerKey} />
         </View>
       ) : null}
     </KeyboardAvoidingView>

@@ -1,6 +1,12 @@
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {StackScreenProps} from '@react-navigation/stack';
 
+export type SignedOutParams = {
+  Email: undefined;
+  /** `resendAt` is when another code may be asked for. */
+  Code: {email: string; resendAt: number};
+};
+
 export type TabParams = {
   Today: undefined;
   Messages: undefined;
@@ -10,9 +16,11 @@ export type TabParams = {
 export type SignedInParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Route: {routeId: string};
-  Stop: {stopId: string};
+  /** `cannotComplete` opens the reason picker of an arrived stop. */
+  Stop: {stopId: string; cannotComplete?: boolean};
   Completion: {stopId: string};
   Signing: {stopId: string};
+  Proof: {completionId: string};
   Thread: {threadId: string};
   Consent: undefined;
 };

@@ -4,6 +4,7 @@ const FIXED = {
   blue: '#2563EB',
   green: '#15803D',
   red: '#B91C1C',
+  brown: '#92400E',
   slate: '#64748B',
   lamp: '#FBBF24',
   paper: '#FFFFFF',

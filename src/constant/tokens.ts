@@ -35,6 +35,9 @@ export const ICON_SIZE = {sm: 14, md: 20, lg: 24, xl: 36} as const;
 
 export const OPACITY = {pressed: 0.6, disabled: 0.45} as const;
 
+/** How far the system's text size enlarges text that is large already, or that never scrolls away. */
+export const LARGEST_SCALE = 1.4;
+
 const FONT = {
   regular: 'Outfit-Regular',
   medium: 'Outfit-Medium',

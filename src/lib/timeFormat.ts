@@ -52,3 +52,11 @@ export function createTimeFormat(
     },
   };
 }
+
+export function partOfDay(at: number): 'morning' | 'afternoon' | 'evening' {
+  const hour = moment(at).hour();
+  if (hour < 12) {
+    return 'morning';
+  }
+  return hour < 18 ? 'afternoon' : 'evening';
+}

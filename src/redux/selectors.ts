@@ -1,5 +1,7 @@
+import {createSelector} from '@reduxjs/toolkit';
 import type {Route} from '../domain/route';
 import type {Stop} from '../domain/stop';
+import type {Day, StopChange} from '../services/day/types';
 import type {AppState} from './store';
 
 /** Missing once dispatch has taken it away. */
@@ -13,3 +15,31 @@ export function selectRoute(
 ): Route | undefined {
   return state.day.routes.find(route => route.id === routeId);
 }
+
+export function selectChange(
+  state: AppState,
+  stopId: string,
+): StopChange['kind'] | undefined {
+  return state.changes.find(change => change.stopId === stopId)?.kind;
+}
+
+function stopsOf(route: Route | undefined, stops: Day['stops']): Stop[] {
+  return route?.stopIds.flatMap(stopId => stops[stopId] ?? []) ?? [];
+}
+
+export const selectRouteStops = createSelector(
+  [selectRoute, (state: AppState) => state.day.stops],
+  stopsOf,
+);
+
+/** Today's work: started routes first, whatever their date, then the others that are due. */
+export const selectDueStops = createSelector(
+  [(state: AppState) => state.day],
+  ({routes, stops, today}) =>
+    [
+      ...routes.filter(route => route.status === 'in_progress'),
+      ...routes.filter(
+        route => route.status !== 'in_progress' && route.date <= today,
+      ),
+    ].flatMap(route => stopsOf(route, stops)),
+);

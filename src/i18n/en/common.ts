@@ -19,6 +19,16 @@ export const common = {
   tooLong_other: 'Too long by {{count}} characters.',
   languages: {en: 'English', es: 'Español'},
   task: {delivery: 'Delivery', fitting: 'Fitting', pickup: 'Pickup'},
+  setup: {
+    title: 'This build is not set up',
+    message:
+      'These settings are missing or not valid: {{names}}. Ask whoever built the app to correct them in .env and build it again.',
+  },
+  tabs: {
+    messages: 'Messages',
+    unread_one: 'Messages, {{count}} unread',
+    unread_other: 'Messages, {{count}} unread',
+  },
   offline: {
     title: 'Offline.',
     lastSynced: 'Last synced {{time}}.',

@@ -1,1 +1,71 @@
-export const day = {};
+export const day = {
+  greeting: {
+    morning: 'Good morning, {{name}}',
+    afternoon: 'Good afternoon, {{name}}',
+    evening: 'Good evening, {{name}}',
+  },
+  refresh: 'Refresh',
+  refreshed: 'Your routes are up to date.',
+  refreshFailed: 'Could not refresh. Check your connection.',
+  empty: {
+    title: 'No routes assigned.',
+    help: 'A route appears here as soon as dispatch assigns it to you.',
+  },
+  notLoaded: {
+    title: 'Your routes have not loaded',
+    help: 'Move to where you have a signal, and they will appear.',
+  },
+  summary: {
+    completed: 'Completed',
+    toGo: 'To go',
+    overdue: 'Overdue',
+    finished: 'No stops left today.',
+    free: 'Nothing is scheduled for today.',
+  },
+  nextStop: 'Next stop · {{place}}',
+  currentStop: 'Current stop · {{place}}',
+  openStop: 'Open stop',
+  routes: 'Routes',
+  status: {
+    assigned: 'Assigned',
+    in_progress: 'In progress',
+    completed: 'Completed',
+    cancelled: 'Cancelled',
+  },
+  count: {
+    stops_one: '{{count}} stop',
+    stops_other: '{{count}} stops',
+    completed_one: '{{count}} completed',
+    completed_other: '{{count}} completed',
+    failed_one: '{{count}} failed',
+    failed_other: '{{count}} failed',
+    cancelled_one: '{{count}} cancelled',
+    cancelled_other: '{{count}} cancelled',
+  },
+  changes: {
+    title: 'Changes from dispatch',
+    kind: {
+      added: 'New stop: {{name}}',
+      moved: 'Moved: {{name}}',
+      edited: 'New details: {{name}}',
+      reopened: 'Reopened: {{name}}',
+      cancelled: 'Cancelled: {{name}}',
+      removed: 'Taken off your route: {{name}}',
+    },
+    showAll: 'Show all {{total}}',
+    dismiss: 'Got it',
+  },
+  route: {
+    subtitle: '{{day}} · {{completed}} of {{total}} completed',
+    start: 'Start trip',
+    message: 'Message dispatch',
+    pin: 'Map pin {{sequence}}, {{status}}',
+    you: 'Your position',
+    showList: 'Show full list',
+    showMap: 'Show map',
+    gone: {
+      title: 'This route has left your list',
+      help: 'It is finished, or dispatch gave it to someone else. Go back to see your other routes.',
+    },
+  },
+};

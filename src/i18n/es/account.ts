@@ -1,3 +1,82 @@
 import type {account as english} from '../en/account';
 
-export const account: typeof english = {};
+export const account: typeof english = {
+  title: 'Cuenta',
+  version: 'Porchlight {{version}} ({{build}})',
+  language: 'Idioma',
+  appearance: 'Apariencia',
+  appearances: {system: 'Sistema', light: 'Clara', dark: 'Oscura'},
+  sync: {
+    pending_one: '{{count}} por sincronizar',
+    pending_other: '{{count}} por sincronizar',
+    never: 'Aún no se ha sincronizado.',
+    now: 'Sincronizar',
+    unreachable: 'Sin conexión. Su trabajo está guardado y se enviará después.',
+    kind: {
+      route_start: 'Inicio del viaje',
+      stop_status: 'Estado',
+      note: 'Nota',
+      media: 'Foto o firma',
+      completion: 'Comprobante firmado',
+      message: 'Mensaje',
+      message_edit: 'Mensaje editado',
+      read_marker: 'Confirmación de lectura',
+      consent: 'Decisión de compartir ubicación',
+      ping_batch: 'Datos de ubicación',
+    },
+    forStop: '{{kind}} de {{name}}',
+    notSent: 'No se envió. Sigue en este teléfono.',
+    retry: 'Reintentar: {{what}}',
+    more: '{{more}} más sin enviar',
+    retriesAll: '“Sincronizar” vuelve a intentarlo con todos.',
+  },
+  signOut: {
+    action: 'Cerrar sesión',
+    clean: {
+      title: '¿Cerrar sesión?',
+      help: 'Dejará de compartir su ubicación, y sus rutas y mensajes se borrarán de este teléfono. La oficina conserva todo lo que envió.',
+    },
+    unsent: {
+      title: 'Tiene trabajo sin enviar',
+      help: 'Al cerrar sesión se borra su trabajo de este teléfono, y la oficina aún no tiene esto:',
+    },
+    discard: {
+      title: '¿Descartar el trabajo sin enviar?',
+      help: 'No se puede deshacer. La oficina nunca recibirá:',
+    },
+    work: {
+      proofs_one: '{{count}} entrega firmada',
+      proofs_other: '{{count}} entregas firmadas',
+      drafts_one: '{{count}} entrega firmada, aún en borrador',
+      drafts_other: '{{count}} entregas firmadas, aún en borrador',
+      media_one: '{{count}} foto o firma',
+      media_other: '{{count}} fotos y firmas',
+      progress_one: '{{count}} cambio de estado',
+      progress_other: '{{count}} cambios de estado',
+      notes_one: '{{count}} nota',
+      notes_other: '{{count}} notas',
+      messages_one: '{{count}} mensaje',
+      messages_other: '{{count}} mensajes',
+    },
+    syncFirst: 'Sincronizar y salir',
+    openDraft: 'Abrir entrega firmada',
+    stay: 'Mantener la sesión',
+    chooseDiscard: 'Descartar lo no enviado',
+    confirmDiscard: 'Descartar y salir',
+    stuck:
+      'No se pudo enviar todo, así que su sesión sigue abierta. Inténtelo de nuevo donde haya señal.',
+    failed: 'No se pudo cerrar la sesión. Inténtelo de nuevo.',
+  },
+  recovery: {
+    render: {
+      title: 'Esta pantalla dejó de funcionar',
+      help: 'Si vuelve a pasar, dígale a su oficina de despacho qué estaba haciendo.',
+    },
+    storage: {
+      title: 'Porchlight no pudo abrir sus datos',
+      help: 'Libere espacio o reinicie el teléfono. Si eso no ayuda, llame a su oficina de despacho.',
+    },
+    kept: 'Su trabajo sin enviar sigue en este teléfono. No desinstale la app ni borre sus datos.',
+    retry: 'Intentar de nuevo',
+  },
+};

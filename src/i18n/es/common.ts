@@ -22,6 +22,16 @@ export const common: typeof english = {
   tooLong_other: 'Sobran {{count}} caracteres.',
   languages: {en: 'English', es: 'Español'},
   task: {delivery: 'Entrega', fitting: 'Ajuste', pickup: 'Recogida'},
+  setup: {
+    title: 'Esta versión no está configurada',
+    message:
+      'Estos ajustes faltan o no son válidos: {{names}}. Pida a quien compiló la app que los corrija en .env y la compile de nuevo.',
+  },
+  tabs: {
+    messages: 'Mensajes',
+    unread_one: 'Mensajes, {{count}} sin leer',
+    unread_other: 'Mensajes, {{count}} sin leer',
+  },
   offline: {
     title: 'Sin conexión.',
     lastSynced: 'Última sincronización: {{time}}.',

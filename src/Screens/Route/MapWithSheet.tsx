@@ -1,0 +1,56 @@
+import BottomSheet, {
+  BottomSheetFlatList,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import {useState, type ReactElement} from 'react';
+import {View} from 'react-native';
+import {Column} from '../../Components';
+import {RADIUS} from '../../constant/tokens';
+import {themedStyles} from '../../hooks';
+import {Grip, RaisedContext} from './Grip';
+import {StopMap, type StopMapProps} from './StopMap';
+import type {StopList} from './useStopList';
+
+const LOWERED_PERCENT = 60;
+const SNAP_POINTS = [`${LOWERED_PERCENT}%`, '100%'];
+
+/** The library's own background calls itself a slider, in English. */
+function Backing({style}: BottomSheetBackgroundProps): ReactElement {
+  return <View style={[style, useStyles().backing]} />;
+}
+
+export function MapWithSheet({
+  list,
+  ...map
+}: StopMapProps & {list: StopList}): ReactElement {
+  const [height, setHeight] = useState(0);
+  const [raised, setRaised] = useState(false);
+  return (
+    <Column grow onLayout={event => setHeight(event.nativeEvent.layout.height)}>
+      <StopMap {...map} bottomInset={(height * LOWERED_PERCENT) / 100} />
+      <RaisedContext value={raised}>
+        <BottomSheet
+          snapPoints={SNAP_POINTS}
+          enableDynamicSizing={false}
+          animateOnMount={false}
+          // Otherwise a screen reader takes the whole sheet for one control.
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          backgroundComponent={Backing}
+          handleComponent={Grip}
+          onChange={index => setRaised(index > 0)}>
+          <BottomSheetFlatList {...list} />
+        </BottomSheet>
+      </RaisedContext>
+    </Column>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  backing: {
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    backgroundColor: colors.card,
+  },
+}));

@@ -1,0 +1,75 @@
+import {useRef, type ReactElement, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  StatusBar,
+  View,
+  type ScrollView,
+} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {Mark, ScrollArea, Text} from '../../Components';
+import {LARGEST_SCALE, RADIUS, SPACE} from '../../constant/tokens';
+import {themedStyles} from '../../hooks';
+
+interface Props {
+  title: string;
+  children: ReactNode;
+}
+
+/** The mark on navy, above a form. The mark gives way to the keyboard. */
+export function HeroLayout({title, children}: Props): ReactElement {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const {top, bottom} = useSafeAreaInsets();
+  const scroll = useRef<ScrollView>(null);
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.screen, {paddingTop: top}]}>
+      <ScrollArea
+        ref={scroll}
+        bounces={false}
+        onLayout={() => Keyboard.isVisible() && scroll.current?.scrollToEnd()}
+        contentContainerStyle={styles.content}>
+        <View style={styles.hero}>
+          <Mark />
+          <Text
+            variant="brand"
+            color="onPrimary"
+            maxFontSizeMultiplier={LARGEST_SCALE}
+            style={styles.name}>
+            {t('common.appName')}
+          </Text>
+          <Text color="onPrimaryMuted">{t('signIn.tagline')}</Text>
+        </View>
+        <View style={[styles.form, {paddingBottom: bottom + SPACE.lg}]}>
+          <Text role="heading" variant="title">
+            {title}
+          </Text>
+          {children}
+        </View>
+      </ScrollArea>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  screen: {flex: 1, backgroundColor: colors.navy},
+  content: {flexGrow: 1},
+  hero: {
+    flexGrow: 1,
+    justifyContent: 'flex-end',
+    padding: SPACE.xl,
+    paddingBottom: SPACE.xxl,
+  },
+  name: {marginTop: SPACE.md},
+  form: {
+    flexGrow: 2,
+    gap: SPACE.md,
+    padding: SPACE.xl,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    backgroundColor: colors.card,
+  },
+}));

@@ -1,0 +1,80 @@
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  Button,
+  FieldError,
+  OptionList,
+  Sheet,
+  Text,
+  TextField,
+} from '../../Components';
+import {failReason, type FailReason} from '../../domain/stop';
+import {useTypedText, useWorkspace} from '../../hooks';
+import {tooLong} from './tooLong';
+import {useStatusChange} from './useStatusChange';
+
+interface Props {
+  stopId: string;
+  onClose(): void;
+}
+
+export function CannotCompleteSheet({stopId, onClose}: Props): ReactElement {
+  const {t} = useTranslation();
+  const {day} = useWorkspace();
+  const [reason, setReason] = useState<FailReason | null>(null);
+  const [typed, setTyped] = useTypedText(`failure:${stopId}`);
+  const [tried, setTried] = useState(false);
+  const note = typed ?? '';
+  const unexplained = reason === 'other' && note.trim() === '';
+  const excess = tooLong(t, note);
+
+  const fail = useStatusChange(async (chosen: FailReason) => {
+    await day.fail(stopId, chosen, note.trim());
+    setTyped('');
+    onClose();
+  }, t('stop.status.failed'));
+
+  function confirm(): void {
+    setTried(true);
+    if (reason && !unexplained && !excess) {
+      fail.run(reason);
+    }
+  }
+
+  return (
+    <Sheet
+      visible
+      title={t('stop.fail.title')}
+      onClose={onClose}
+      footer={
+        <>
+          <FieldError
+            message={tried && !reason ? t('stop.fail.chooseReason') : null}
+          />
+          <Button label={t('stop.fail.confirm')} onPress={confirm} />
+        </>
+      }>
+      <Text color="muted">{t('stop.fail.final')}</Text>
+      <OptionList
+        label={t('stop.fail.reason')}
+        options={failReason.options.map(value => ({
+          value,
+          label: t(`stop.fail.reasons.${value}`),
+        }))}
+        selected={reason}
+        onSelect={setReason}
+      />
+      <TextField
+        multiline
+        label={t(
+          reason === 'other'
+            ? 'stop.fail.details'
+            : 'stop.fail.optionalDetails',
+        )}
+        value={note}
+        onChangeText={setTyped}
+        error={tried && unexplained ? t('stop.fail.explain') : excess}
+      />
+    </Sheet>
+  );
+}

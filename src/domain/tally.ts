@@ -1,0 +1,34 @@
+import {isClosed, type Stop, type StopStatus} from './stop';
+
+export interface Tally {
+  total: number;
+  completed: number;
+  failed: number;
+  cancelled: number;
+  toGo: number;
+  /** How much needs no more work, from 0 to 1. */
+  share: number;
+}
+
+export function tally(stops: readonly Pick<Stop, 'status'>[]): Tally {
+  const count = (status: StopStatus): number =>
+    stops.filter(stop => stop.status === status).length;
+  const closed = stops.filter(isClosed).length;
+  return {
+    total: stops.length,
+    completed: count('completed'),
+    failed: count('failed'),
+    cancelled: count('cancelled'),
+    toGo: stops.length - closed,
+    share: closed / Math.max(stops.length, 1),
+  };
+}
+
+/** The stop that the driver is at, or else heading for, or else should head for next. */
+export function stopInHand<T extends Pick<Stop, 'status'>>(
+  stops: readonly T[],
+): T | undefined {
+  const first = (status: StopStatus): T | undefined =>
+    stops.find(stop => stop.status === status);
+  return first('arrived') ?? first('en_route') ?? first('pending');
+}
