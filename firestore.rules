@@ -20,12 +20,12 @@ service cloud.firestore {
         && request.auth.uid == driverId;
     }
 
-    function isOnStaff(driver) {
-      return driver.active == true
-        && inOrganization(driver.orgId);
+    // A disabled account's token lasts up to an hour, so its document has the last word.
+    function isOnStaff(account) {
+      return account.active == true
+        && inOrganization(account.orgId);
     }
 
-    // A disabled account's token lasts up to an hour, so the driver document has the last word.
     function isActiveDriver(driverId) {
       return isDriver(driverId)
         && isOnStaff(get(/databases/$(database)/documents/drivers/$(driverId)).data);
@@ -38,7 +38,8 @@ service cloud.firestore {
 
     function isDispatchOf(orgId) {
       return request.auth.token.role == 'dispatch'
-        && inOrganization(orgId);
+        && inOrganization(orgId)
+        && isOnStaff(get(/databases/$(database)/documents/dispatchers/$(request.auth.uid)).data);
     }
 
     // Values
@@ -93,8 +94,7 @@ service cloud.firestore {
 
     // Work saved offline must arrive even if dispatch has since taken the stop away.
     function hasHeld(stopId) {
-      return isId(stopId)
-        && request.auth.uid in get(/databases/$(database)/documents/stops/$(stopId)).data.holders;
+      return request.auth.uid in get(/databases/$(database)/documents/stops/$(stopId)).data.holders;
     }
 
     function consentOf(driverId) {
@@ -164,9 +164,7 @@ service cloud.firestore {
           && (stop.status in ['completed', 'failed']
             ? stop.completedAt is timestamp
             : stop.completedAt == null)
-          && (stop.status == 'completed'
-            ? isId(stop.completionId) && isProven(stop)
-            : stop.completionId == null)
+          && (stop.status == 'completed' ? isProven(stop) : stop.completionId == null)
           && (stop.status == 'failed'
             ? isExplained(stop)
             : stop.failReason == null && stop.failNote == null);
@@ -387,7 +385,6 @@ service cloud.firestore {
             && message.createdAt is timestamp
             && (message.editedAt == null || message.editedAt is timestamp)
             && message.receivedAt == request.time
-            && isId(message.threadId)
             && exists(/databases/$(database)/documents/drivers/$(driverId)/threads/$(message.threadId));
         }
 
