@@ -1,4 +1,5 @@
 /** The server's operations as plain functions, for the operator's command, the dev tools and tests. */
+export {syncAccess} from './accounts/access';
 export {grantDispatch} from './accounts/dispatchers';
 export {
   addDriver,
@@ -27,3 +28,6 @@ export {
 } from './dispatch/routePlan';
 export {importRoutes, parseRoutes, saveRoute} from './dispatch/saveRoutes';
 export {cancelStop, reassignStop, reopenStop} from './dispatch/stops';
+export type {ProofFile} from './proof/evidence';
+export {fetchProof, type Proof, type ProofKey} from './proof/fetchProof';
+export {listProofs} from './proof/listProofs';

@@ -2,7 +2,7 @@ import {z} from 'zod';
 import {emailInput} from '../../src/domain/signIn';
 import type {Desk} from '../core/desk';
 import {parseInput} from '../core/refusal';
-import {enroll} from './account';
+import {enroll} from './enroll';
 
 const dispatcher = z.strictObject({email: emailInput});
 

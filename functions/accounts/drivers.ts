@@ -8,7 +8,9 @@ import {parseInput, Refusal} from '../core/refusal';
 import {parseDocument} from '../core/server';
 import {typed} from '../core/typed';
 import {keepThread, threadRef} from '../dispatch/threads';
-import {enroll, findAccount} from './account';
+import {accessFields} from './access';
+import {findAccount} from './account';
+import {enroll} from './enroll';
 import {getOrganization} from './organizations';
 
 const locale = z.string().transform((tag, context) => {
@@ -98,18 +100,14 @@ async function setAccess(
     active ? 'enableDriver' : 'disableDriver',
     email,
     async transaction => {
-      transaction.update(driver.ref, {active, suspended: !active});
-      return {
-        changed:
-          driver.get('active') !== active || driver.get('suspended') === active,
-        uid: driver.id,
-      };
+      transaction.update(driver.ref, accessFields(active));
+      return {changed: driver.get('active') !== active, uid: driver.id};
     },
   );
   return {...parseDocument(driverSchema, driver), active};
 }
 
-/** Cuts off access at once. Only `enableDriver` restores it. */
+/** Disables the account, as Firebase's console would, but cuts off access at once. */
 export function disableDriver(desk: Desk, input: ByEmail): Promise<Driver> {
   return setAccess(desk, input, false);
 }

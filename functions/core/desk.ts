@@ -12,7 +12,7 @@ import type {Server} from './server';
 /** Someone acting within one organization. */
 export interface Desk extends Server {
   orgId: string;
-  /** A dispatcher's uid, or `operator`. */
+  /** A dispatcher's uid, `operator` or `schedule`. */
   actor: string;
   /** Names one request from a console, so that a repeat is recognized. */
   requestId: string | null;

@@ -11,16 +11,24 @@ export type StopOutcome =
   | 'unchanged'
   /** Taken from another route or another driver. */
   | 'reassigned'
-  /** The plan was not applied: the stop is completed or failed, is cancelled, or was moved by dispatch. */
+  /** The plan was not applied: another driver is working the stop, it is closed, or dispatch moved it. */
+  | 'kept_started'
   | 'kept_finished'
   | 'kept_cancelled'
   | 'kept_moved'
-  /** On the route but not in the plan. It stays. */
+  /** On the route and not cancelled, but not in the plan. It stays. */
   | 'left_out';
 
 export interface StopReport extends Pick<StopPlan, 'orderRef' | 'taskType'> {
   stopId: string;
   outcome: StopOutcome;
+}
+
+export function reportOn(
+  {id, orderRef, taskType}: ServerStop,
+  outcome: StopOutcome,
+): StopReport {
+  return {stopId: id, orderRef, taskType, outcome};
 }
 
 function newStop(id: string, route: Route, plan: StopPlan): ServerStop {
@@ -66,7 +74,9 @@ function replan(
   }
   const placed = {...planned, routeId: route.id, movedFromRouteId: null};
   if (stop.driverId !== route.driverId) {
-    return [restarted(placed), 'reassigned'];
+    return stop.status === 'pending'
+      ? [restarted(placed), 'reassigned']
+      : [stop, 'kept_started'];
   }
   if (!here) {
     return [placed, 'reassigned'];
@@ -83,12 +93,7 @@ export function applyPlan(
   const reports = new Map<string, StopReport>();
   const place = (stop: ServerStop, outcome: StopOutcome): void => {
     board.stops.set(stop.id, stop);
-    reports.set(stop.id, {
-      stopId: stop.id,
-      orderRef: stop.orderRef,
-      taskType: stop.taskType,
-      outcome,
-    });
+    reports.set(stop.id, reportOn(stop, outcome));
   };
 
   for (const plan of plans) {
@@ -108,10 +113,9 @@ export function applyPlan(
   );
   let last = onRoute.at(-1)?.sequence ?? 0;
   for (const stop of onRoute.filter(({id}) => !reports.has(id))) {
-    place(
-      taken.has(stop.sequence) ? {...stop, sequence: ++last} : stop,
-      'left_out',
-    );
+    const sequence = taken.has(stop.sequence) ? ++last : stop.sequence;
+    const handedOver = stop.driverId !== route.driverId && !isClosed(stop);
+    place({...(handedOver ? restarted(stop) : stop), sequence}, 'left_out');
   }
   return [...reports.values()];
 }

@@ -1,4 +1,8 @@
-import {FieldValue, type Transaction} from 'firebase-admin/firestore';
+import {
+  FieldValue,
+  type Firestore,
+  type Transaction,
+} from 'firebase-admin/firestore';
 import {paths} from '../../src/domain/paths';
 import {
   deriveRouteStatus,
@@ -108,12 +112,12 @@ export class Board {
 /** Those of the stops that exist. */
 export async function readStops(
   {db}: Desk,
-  transaction: Transaction,
+  reader: Pick<Transaction, 'getAll'> | Firestore,
   stopIds: string[],
 ): Promise<ServerStop[]> {
   const snapshots =
     stopIds.length > 0
-      ? await transaction.getAll(...stopIds.map(id => db.doc(paths.stop(id))))
+      ? await reader.getAll(...stopIds.map(id => db.doc(paths.stop(id))))
       : [];
   return snapshots
     .filter(snapshot => snapshot.exists)

@@ -1,7 +1,7 @@
 import type {Transaction} from 'firebase-admin/firestore';
 import {LIMITS} from '../../src/domain/limits';
 import type {Route} from '../../src/domain/route';
-import {isClosed} from '../../src/domain/stop';
+import {isClosed, type Stop} from '../../src/domain/stop';
 import {findDriver} from '../accounts/drivers';
 import type {Desk} from '../core/desk';
 import {InvalidInput} from '../core/refusal';
@@ -56,6 +56,13 @@ function plannedRoute(
   return {...before, name, ...handover};
 }
 
+function hasBegun(route: Route, stops: Stop[]): boolean {
+  return (
+    route.startedAt !== null ||
+    stops.some(({status}) => status !== 'pending' && status !== 'cancelled')
+  );
+}
+
 function refuse(field: keyof RoutePlan, message: string): never {
   throw new InvalidInput([{path: [field], message}]);
 }
@@ -93,6 +100,8 @@ export async function draftRoute(
 
   const before = board.routes.get(routeId);
   const planned = plannedRoute(desk, plan, driver.id, before);
+  const begun =
+    before !== undefined && hasBegun(before, board.stopsOf(routeId));
   const stops = applyPlan(board, planned, plan.stops).filter(
     stop => stop.outcome !== 'left_out' || !imported.has(stop.stopId),
   );
@@ -111,6 +120,12 @@ export async function draftRoute(
 
   // A route with nothing left to do stays with the driver who drove it, and one with no stops is not made.
   const route = board.stopsOf(routeId).every(isClosed) ? before : planned;
+  if (begun && route?.driverId !== before.driverId) {
+    refuse(
+      'driverEmail',
+      'Another driver has started this route. Put its remaining stops on a route with a new name',
+    );
+  }
   if (route) {
     board.routes.set(routeId, route);
   }
@@ -124,7 +139,11 @@ export async function draftRoute(
       driverId,
       created: !before && route !== undefined,
       changed,
-      stops,
+      stops: stops.filter(
+        ({stopId, outcome}) =>
+          outcome !== 'left_out' ||
+          board.stops.get(stopId)?.status !== 'cancelled',
+      ),
     },
     entangled: [...board.routes.keys()].some(id => id !== routeId),
     async write(): Promise<void> {

@@ -3,6 +3,7 @@ import {z} from 'zod';
 import {getOrganization} from '../accounts/organizations';
 import {audited, type Desk} from '../core/desk';
 import {InvalidInput, parseInput, type Fault} from '../core/refusal';
+import {absentRoutes} from './absentRoutes';
 import {draftRoute, type RouteDraft, type RouteReport} from './draftRoute';
 import {findRepeats} from './repeats';
 import {
@@ -98,7 +99,8 @@ async function previewAll(
 
 /**
  * Checks every route against the server, and writes only if all of them pass. Each route then commits
- * on its own, so an import that is cut short is finished by running it again.
+ * on its own, so an import that is cut short is finished by running it again. The reports come
+ * in the input's order, followed by those days' other routes, whose stops are all left out.
  */
 export async function importRoutes(
   desk: Desk,
@@ -107,9 +109,10 @@ export async function importRoutes(
 ): Promise<RouteReport[]> {
   const plans = parseRoutes(input);
   const imported = new Set(
-    plans.flatMap(plan =>
-      plan.stops.map(stop => stopIdOf(desk.orgId, plan.date, stop)),
-    ),
+    plans.flatMap(plan => [
+      routeIdOf(desk.orgId, plan),
+      ...plan.stops.map(stop => stopIdOf(desk.orgId, plan.date, stop)),
+    ]),
   );
   await getOrganization(desk, desk.orgId);
   const previews = await previewAll(desk, plans, imported, onProgress);
@@ -131,5 +134,10 @@ export async function importRoutes(
     save,
     {concurrency: ROUTES_AT_ONCE},
   );
-  return previews.map(({report}) => report);
+
+  const dates = new Set(plans.map(({date}) => date));
+  const absent = await pMap(dates, date => absentRoutes(desk, date, imported), {
+    concurrency: ROUTES_AT_ONCE,
+  });
+  return [...previews.map(({report}) => report), ...absent.flat()];
 }
