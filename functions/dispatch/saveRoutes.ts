@@ -7,6 +7,7 @@ import {absentRoutes} from './absentRoutes';
 import {draftRoute, type RouteDraft, type RouteReport} from './draftRoute';
 import {findRepeats} from './repeats';
 import {
+  routeIdOf,
   routeInput,
   stopIdOf,
   type RouteInput,
