@@ -1,5 +1,5 @@
 import type {Query} from 'firebase-admin/firestore';
-import {z} from 'zod';
+import type {z} from 'zod';
 import {parseDocument, type Desk} from '../../functions/operations';
 import {
   receivedCompletionSchema,
@@ -8,7 +8,7 @@ import {
 import {
   consentSchema,
   pingBatchSchema,
-  pingSchema,
+  positionSchema,
   type Consent,
   type Ping,
 } from '../../src/domain/location';
@@ -21,6 +21,7 @@ import {
 } from '../../src/domain/message';
 import {noteSchema, type Note} from '../../src/domain/note';
 import {paths, type DriverCollection} from '../../src/domain/paths';
+import {reviewSchema, type Review} from '../../src/domain/review';
 import {routeSchema, type Route} from '../../src/domain/route';
 import {stopSchema, type Stop} from '../../src/domain/stop';
 
@@ -41,7 +42,7 @@ export interface Holdings {
   completions(driver: Named): Promise<ReceivedCompletion[]>;
   media(driver: Named): Promise<MediaManifest[]>;
   bytes(driver: Named, file: Named): Promise<Buffer>;
-  reviews(): Promise<Record<string, unknown>[]>;
+  reviews(): Promise<Review[]>;
   consent(driver: Named): Promise<Consent | null>;
   position(driver: Named): Promise<Ping | null>;
   pings(driver: Named): Promise<Ping[]>;
@@ -101,9 +102,10 @@ export function holdingsOf({db, orgId}: Desk): Holdings {
       const inOrder = docs.sort((a, b) => Number(a.id) - Number(b.id));
       return Buffer.concat(inOrder.map(chunk => chunk.get('data')));
     },
-    reviews: () => all(z.looseObject({}), ours(paths.reviews)),
+    reviews: () => all(reviewSchema, ours(paths.reviews)),
     consent: ({id}) => oneIfAny(consentSchema, paths.consent(id)),
-    position: ({id}) => oneIfAny(pingSchema, paths.position(id)),
+    position: async ({id}) =>
+      (await oneIfAny(positionSchema, paths.position(id)))?.ping ?? null,
     async pings(driver) {
       const batches = await all(pingBatchSchema, own(driver, 'pingBatches'));
       return batches

@@ -11,7 +11,7 @@ import type {
   LocationSource,
 } from '../../src/services/ports/location';
 import type {DeviceState} from './deviceSettings';
-import {pointAlong, type Point} from './path';
+import {pointAlong, type Path, type Point} from './path';
 
 const TOWN_SPEED_MPS = 13;
 const ACCURACY_M = {precise: 8, approximate: 2000};
@@ -20,7 +20,7 @@ export interface LocationStandIn extends LocationSource {
   /** How the app is asking for fixes, or `null` when it is not. */
   mode: Signal<LocationRequest['mode'] | null>;
   /** Takes a fix each second while following the path, then while parked at its end. */
-  drive(path: [Point, ...Point[]], speedMps?: number): void;
+  drive(path: Path, speedMps?: number): void;
   /** Ends the drive: no more fixes. */
   loseSignal(): void;
   /** Ends the drive and hands the app one fix, even after `stop`, as a late one from the system would be. */

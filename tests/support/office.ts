@@ -49,8 +49,8 @@ export interface RouteOptions {
 /** A new organization, so that tests share the emulators and never each other's data. */
 export async function createOffice(
   settings: Partial<operations.NewOrganization> = {},
+  server = emulatedServer(),
 ) {
-  const server = emulatedServer();
   const organization = await operations.createOrganization(server, {
     id: unique('org'),
     name: 'Lakeside Home Medical',

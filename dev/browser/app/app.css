@@ -1,0 +1,26 @@
+@import '../fonts.css';
+@import '../../standIns/browser/standIns.css';
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+}
+#root {
+  display: flex;
+  flex-direction: column;
+}
+
+/* A phone's scroll bars take no room. */
+* {
+  scrollbar-width: none;
+}
+
+.other-tab {
+  margin: auto;
+  max-width: 300px;
+  font: 18px/1.4 Outfit-Regular;
+  text-align: center;
+}
