@@ -1,0 +1,3 @@
+<resources>
+    <color name="navy">#152D5E</color>
+</resources>
