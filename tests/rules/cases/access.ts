@@ -112,5 +112,5 @@ function casesFor({
 
 export const access = TABLE.flatMap(casesFor);
 
-/** The name of every collection in the database. */
-export const COLLECTIONS = TABLE.map(({doc}) => collectionOf(doc));
+/** One document of every collection. */
+export const STORED = TABLE.map(({doc}) => doc);

@@ -1,21 +1,32 @@
 import {paths} from '../../../src/domain/paths';
-import type {Condition} from '../../../src/services/ports/backend';
-import {allows, collectionOf, openTo, type Case} from '../support/case';
+import {
+  allows,
+  collectionOf,
+  openTo,
+  type Case,
+  type Listing,
+} from '../support/case';
 import {DRIVER, IN_ORG, OF_DRIVER} from '../support/cast';
 import * as phone from '../support/phoneDocs';
 import {reassignedStop, route, stop, TODAY} from '../support/serverDocs';
 
-const CURRENT: Condition[] = [
-  ['date', '>=', TODAY],
-  ['open', '==', true],
-];
+export function dayOf(collection: string): Listing {
+  return {
+    collection,
+    where: [IN_ORG, OF_DRIVER],
+    anyOf: [
+      ['date', '>=', TODAY],
+      ['open', '==', true],
+    ],
+  };
+}
 
 export const reads: Case[] = [
   ...[paths.routes, paths.stops].flatMap(collection => [
     openTo(
       ['owner', 'dispatch'],
       `a driver's day of ${collection}`,
-      {list: {collection, where: [IN_ORG, OF_DRIVER], anyOf: CURRENT}},
+      {list: dayOf(collection)},
       [route, stop],
     ),
     openTo(

@@ -9,13 +9,11 @@ export interface Clause {
 
 const PIECE = new RegExp(
   [
-    /match (?<path>\S+) \{/,
-    /function (?<name>\w+)[^]*?return (?<result>[^;]+);\s*\}/,
-    /allow (?<methods>[^:]+): if (?<condition>[^;]+);/,
-    /\}/,
-  ]
-    .map(pattern => pattern.source)
-    .join('|'),
+    String.raw`match (?<path>\S+) \{`,
+    String.raw`function (?<name>\w+)[^]*?return (?<result>[^;]+);\s*\}`,
+    String.raw`allow (?<methods>[^:]+): if (?<condition>[^;]+);`,
+    String.raw`\}`,
+  ].join('|'),
   'g',
 );
 

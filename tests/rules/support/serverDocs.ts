@@ -129,7 +129,7 @@ export const thread = {
 
 export const review = {
   path: paths.review(DRIVER, 'proof-1'),
-  fields: {...OWNED, flags: ['short']},
+  fields: {...OWNED, flags: ['short'], reviewedAt: NOON},
 };
 
 export const auditEntry = {
