@@ -2,6 +2,7 @@ import {LIMITS} from '../../src/domain/limits';
 
 export interface Reply {
   status: number;
+  headers?: Record<string, string>;
   body: string;
 }
 
@@ -38,11 +39,18 @@ export const FAULTS = {
   rate_limited: failure(429, 'Rate limit reached'),
   server_error: failure(503, 'The model is overloaded'),
   not_json: {status: 200, body: '<html>Gateway</html>'},
+  no_choices: {status: 200, body: JSON.stringify({choices: []})},
+  redirect: {
+    status: 307,
+    headers: {location: '/v1/chat/completions'},
+    body: '',
+  },
   empty: completion(' \n'),
   refused: completion(null, 'stop', 'I cannot help with that.'),
   filtered: completion('Llego en', 'content_filter'),
   cut_off: completion('Llego en', 'length'),
   over_long: completion('a'.repeat(LIMITS.message + 1)),
+  endless: completion('a'.repeat(2_000_000)),
   silent: null,
 } satisfies Record<string, Reply | null>;
 

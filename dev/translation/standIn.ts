@@ -1,8 +1,9 @@
-import {once} from 'node:events';
 import {createServer, type IncomingMessage} from 'node:http';
 import type {AddressInfo} from 'node:net';
 import {json} from 'node:stream/consumers';
 import {z} from 'zod';
+import {HOST} from '../stack/addresses';
+import {listen} from '../stack/http';
 import {
   failure,
   FAULTS,
@@ -36,7 +37,7 @@ export function translationSettings(
   string
 > {
   return {
-    TRANSLATION_URL: `http://127.0.0.1:${port}/v1/chat/completions`,
+    TRANSLATION_URL: `http://${HOST}:${port}/v1/chat/completions`,
     TRANSLATION_MODEL: 'stand-in',
     TRANSLATION_API_KEY: KEY,
   };
@@ -92,18 +93,13 @@ export async function startTranslationStandIn(
     );
     if (reply) {
       response
-        .writeHead(reply.status, {'content-type': 'application/json'})
+        .writeHead(reply.status, {
+          'content-type': 'application/json',
+          ...reply.headers,
+        })
         .end(reply.body);
     }
   });
-  await once(server.listen(port, '127.0.0.1'), 'listening');
-
-  return {
-    port: (server.address() as AddressInfo).port,
-    async close() {
-      server.close();
-      server.closeAllConnections();
-      await once(server, 'close');
-    },
-  };
+  const close = await listen(server, port);
+  return {port: (server.address() as AddressInfo).port, close};
 }

@@ -1,5 +1,4 @@
 import * as logger from 'firebase-functions/logger';
-import {paths} from '../../src/domain/paths';
 import {DAY, MINUTE, SECOND} from '../../src/domain/time';
 import {
   TRANSLATION_DEADLINE,
@@ -7,6 +6,7 @@ import {
   type TranslationRefusal,
   type TranslationReply,
 } from '../../src/domain/translation';
+import {getOrganization} from '../accounts/organizations';
 import {requireCaller} from '../core/caller';
 import {countUse, type RateLimit} from '../core/rateLimit';
 import {parseInput, Refusal} from '../core/refusal';
@@ -53,13 +53,12 @@ export async function translateForDriver(
   const {uid, orgId} = await requireCaller(server, auth, 'driver');
   const request = parseInput(translationRequestSchema, data);
 
-  const organization = await server.db.doc(paths.organization(orgId)).get();
-  if (organization.get('features.translation') !== true) {
+  if (!(await getOrganization(server, orgId)).features.translation) {
     throw refusal('switched_off');
   }
   const endpoint = endpointSchema.safeParse(settings);
   if (!endpoint.success) {
-    logger.error(
+    logger.warn(
       'Translation needs an https TRANSLATION_URL, a TRANSLATION_MODEL and a TRANSLATION_API_KEY',
     );
     throw refusal('switched_off');

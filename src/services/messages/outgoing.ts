@@ -25,9 +25,10 @@ interface Outgoing extends Pick<MessageService, 'send' | 'edit'> {
 }
 
 export function createOutgoing(
-  {identity: {driverId}, ports: {clock}, database, queue}: Core,
+  {identity, ports: {clock}, database, queue}: Core,
   mailbox: Mailbox,
 ): Outgoing {
+  const {driverId} = identity;
   const lane = ({payload}: UnsentMessage): string =>
     `thread:${payload.threadId}`;
   const pathOf = ({id}: StoredMessage): string =>
@@ -57,6 +58,7 @@ export function createOutgoing(
         path: pathOf(payload),
         mode: 'set',
         fields: {
+          ...identity,
           ...payload.content,
           threadId: payload.threadId,
           senderId: driverId,

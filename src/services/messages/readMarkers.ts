@@ -25,7 +25,7 @@ export function createMarkRead(
       {
         path: pathOf(payload),
         mode: 'set',
-        fields: {readAt: payload.readAt},
+        fields: {...identity, readAt: payload.readAt},
         stamp: [],
       },
     ],

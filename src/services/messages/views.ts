@@ -1,5 +1,6 @@
 import {DISPATCH_THREAD} from '../../domain/message';
 import type {Route} from '../../domain/route';
+import {groupBy} from '../../lib/groupBy';
 import type {MailboxRows} from './mailbox';
 import {UNSTAMPED, type StoredMessage} from './messageRows';
 import type {UnsentMessage} from './outgoing';
@@ -48,11 +49,7 @@ function overlay(
   unsent: UnsentMessage[],
   dispatchReadAt: number,
 ): MessageView[] {
-  const waiting = new Map<string, UnsentMessage[]>();
-  for (const action of unsent) {
-    const {id} = action.payload;
-    waiting.set(id, [...(waiting.get(id) ?? []), action]);
-  }
+  const waiting = groupBy(unsent, ({payload}) => payload.id);
   // After a lost reply, a message is both stored and waiting.
   const arrived = new Set(stored.map(({id}) => id));
   return unsent
