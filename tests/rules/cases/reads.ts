@@ -22,6 +22,12 @@ export function dayOf(collection: string): Listing {
 }
 
 export const reads: Case[] = [
+  openTo(
+    ['owner', 'dispatch', 'disabledOwner', 'movedOwner'],
+    "a query for the driver's own document",
+    {list: {collection: paths.drivers, where: [['__name__', '==', DRIVER]]}},
+    [],
+  ),
   ...[paths.routes, paths.stops].flatMap(collection => [
     openTo(
       ['owner', 'dispatch'],
