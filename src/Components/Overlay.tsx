@@ -4,7 +4,7 @@ import {useReducedMotion} from 'react-native-reanimated';
 import {themedStyles} from '../hooks';
 import {PrivacyCover} from './Cover';
 import {TapGuard} from './TapGuard';
-import {ToastHost} from './ToastHost';
+import {ModalToastHost} from './ToastHost';
 
 interface Props {
   visible: boolean;
@@ -46,7 +46,7 @@ export function Overlay({
         {children}
       </KeyboardAvoidingView>
       <TapGuard key={label} />
-      <ToastHost />
+      <ModalToastHost />
       <PrivacyCover />
     </Modal>
   );

@@ -1,13 +1,16 @@
-import type {ReactElement} from 'react';
+import {useEffect, useState, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {useReducedMotion} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import Toast, {type ToastConfig} from 'react-native-toast-message';
+import Toast, {
+  type ToastConfig,
+  type ToastProps,
+} from 'react-native-toast-message';
 import {TONES} from '../constant/palette';
 import {RADIUS, SIZE, SPACE} from '../constant/tokens';
 import {SECOND} from '../domain/time';
 import {usePalette} from '../hooks';
-import type {ToastTone} from '../hooks/toast';
+import {repeatToast, type ToastTone} from '../hooks/toast';
 import {TONE_ICONS} from './Banner';
 import {Icon} from './Icon';
 import {Row} from './Layout';
@@ -43,15 +46,37 @@ const PILLS: Record<ToastTone, ToastConfig[string]> = {
 };
 
 /** Draws what `showToast` shows, just under the header. */
-export function ToastHost(): ReactElement {
+export function ToastHost(
+  events: Pick<ToastProps, 'onShow' | 'onHide'>,
+): ReactElement {
   const {top} = useSafeAreaInsets();
   const still = useReducedMotion();
   return (
     <Toast
+      {...events}
       config={PILLS}
       topOffset={top + SIZE.target + SPACE.lg}
       visibilityTime={5 * SECOND}
       animationConfig={still ? {type: 'timing', duration: 0} : undefined}
+    />
+  );
+}
+
+/** For a modal. A toast that is still up when the modal closes moves to the screen beneath. */
+export function ModalToastHost(): ReactElement {
+  const [toast] = useState({up: false});
+  useEffect(
+    () => () => {
+      if (toast.up) {
+        repeatToast();
+      }
+    },
+    [toast],
+  );
+  return (
+    <ToastHost
+      onShow={() => (toast.up = true)}
+      onHide={() => (toast.up = false)}
     />
   );
 }

@@ -43,7 +43,7 @@ export function SignOutDialog({onClose}: {onClose(): void}): ReactElement {
   const lines = unsentWork(pending, drafts.length).map(({group, count}) =>
     t(`account.signOut.work.${group}`, {count}),
   );
-  const asking = lines.length > 0 || stuck ? 'unsent' : 'clean';
+  const asking = lines.length > 0 ? 'unsent' : 'clean';
   const stage = discarding ? 'discard' : asking;
   const [draft] = drafts;
 
@@ -58,7 +58,9 @@ export function SignOutDialog({onClose}: {onClose(): void}): ReactElement {
         <Banner icon="phone-portrait" text={lines.join('\n')} />
       )}
       <FieldError
-        message={stuck && !discarding ? t('account.signOut.stuck') : null}
+        message={
+          stuck && stage === 'unsent' ? t('account.signOut.stuck') : null
+        }
       />
       {!discarding &&
         (draft ? (

@@ -45,9 +45,9 @@ export function CodeScreen({
       digits.length === CODE_LENGTH
         ? await session.submitCode(email, digits)
         : {reason: 'invalid_code'};
-    haptics.play(refusal ? 'warning' : 'success');
     setProblem(refusal);
     if (refusal?.reason === 'wrong_code') {
+      haptics.play('warning');
       setCode('');
     }
   });
