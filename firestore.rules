@@ -213,7 +213,8 @@ service cloud.firestore {
       }
 
       function isPosition(position) {
-        return writesOwn(driverId, ['ping', 'receivedAt'])
+        return writesOwn(driverId, ['ping', 'expiresAt', 'receivedAt'])
+          && position.expiresAt is timestamp
           && position.receivedAt == request.time
           && (position.ping == null
             || (isPing(position.ping) && consentAfterWrite(driverId).enabled == true));

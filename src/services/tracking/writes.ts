@@ -25,8 +25,12 @@ function owned(identity: Identity, path: string, fields: object): Write {
   };
 }
 
-function position(identity: Identity, ping: Ping | null): Write {
-  return owned(identity, paths.position(identity.driverId), {ping});
+/** It expires, since a phone that signs out offline never gets to clear it. */
+function position(identity: Identity, ping: Ping | null, at: number): Write {
+  return owned(identity, paths.position(identity.driverId), {
+    ping,
+    expiresAt: at + PING_RETENTION,
+  });
 }
 
 export function consentWrites(
@@ -42,7 +46,7 @@ export function consentWrites(
     ? [
         history,
         owned(identity, paths.consent(identity.driverId), consent),
-        position(identity, null),
+        position(identity, null, consent.lastChangedAt),
       ]
     : [history];
 }
@@ -62,5 +66,8 @@ export function pingWrites(
     pings,
     expiresAt: latest.recordedAt + PING_RETENTION,
   };
-  return [owned(identity, path, batch), position(identity, latest)];
+  return [
+    owned(identity, path, batch),
+    position(identity, latest, latest.recordedAt),
+  ];
 }

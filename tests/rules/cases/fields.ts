@@ -158,6 +158,7 @@ const TABLE: Variations[] = [
     },
     bad: {
       receivedAt: PHONE_TIME,
+      expiresAt: NOT_TIME,
       'ping.extra': EXTRA,
       'ping.routeId': BAD_ID,
       'ping.lat': [90.1],

@@ -83,11 +83,12 @@ test.each([
   ['audit', 'result'],
 ])('%s are not indexed by %s', expectExempt);
 
-test('pings, counters and sign-in codes expire, and nothing else does', () => {
+test('positions, pings, counters and sign-in codes expire, and nothing else does', () => {
   const expiring = deployed.fieldOverrides
     .filter(each => each.ttl)
     .map(each => `${each.collectionGroup}.${each.fieldPath}`);
   expect(expiring).toEqual([
+    'positions.expiresAt',
     'pingBatches.expiresAt',
     'counters.expiresAt',
     'signInCodes.expiresAt',

@@ -1,5 +1,6 @@
 /** The condition of an `allow`, or what a function returns. */
 export interface Clause {
+  functionName?: string;
   /** Offsets in the source. */
   start: number;
   end: number;
@@ -40,6 +41,7 @@ export function findClauses(code: string): Clause[] {
       collections.push(groups.path.split('/').slice(-2)[0]);
     } else if (groups.name) {
       functions.set(groups.name, {
+        functionName: groups.name,
         start: end - groups.result.length,
         end,
         reach: new Set(),

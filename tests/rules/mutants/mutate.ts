@@ -10,6 +10,9 @@ export interface Mutant {
   reach: Set<string>;
 }
 
+/** These return a value, so they hold no condition to remove. */
+const NOT_CONDITIONS = ['consentOf', 'consentAfterWrite', 'statusesAfter'];
+
 type Span = [start: number, end: number];
 
 /** The trimmed parts between the operators that stand outside all brackets. */
@@ -61,7 +64,10 @@ function removals(code: string, span: Span): [Span, boolean][] {
 
 export function mutate(source: string): Mutant[] {
   const code = codeOnly(source);
-  return findClauses(code).flatMap(clause =>
+  const conditions = findClauses(code).filter(
+    ({functionName = ''}) => !NOT_CONDITIONS.includes(functionName),
+  );
+  return conditions.flatMap(clause =>
     removals(code, [clause.start, clause.end]).map(
       ([[start, end], allowsMore]) => ({
         rules: source.slice(0, start) + allowsMore + source.slice(end),

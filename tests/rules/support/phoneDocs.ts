@@ -161,7 +161,10 @@ export const sharingPeriod = own('sharingPeriods', 'period-1', {
   endedAt: null,
 });
 
-export const position = received(paths.position(DRIVER), {ping: PING});
+export const position = received(paths.position(DRIVER), {
+  ping: PING,
+  expiresAt: LATER,
+});
 
 export const pingBatch = own('pingBatches', 'batch-1', {
   periodId: 'period-1',
