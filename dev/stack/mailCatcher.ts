@@ -4,12 +4,7 @@ import {SMTPServer} from 'smtp-server';
 import {stackPorts} from './addresses';
 import {listen} from './http';
 import type {Defer} from './lifetime';
-
-export interface CaughtMail {
-  to: string;
-  subject: string;
-  text: string;
-}
+import type {CaughtMail} from './mail';
 
 /** Accepts any login and any mail, and delivers none. The list grows as mail arrives, oldest first. */
 export async function startMailCatcher(

@@ -4,7 +4,8 @@ import {addresses, stackPorts} from './addresses';
 import {startEmulators, type Emulators} from './emulators';
 import {listen, serve} from './http';
 import {ROOT, SetupError, type Defer} from './lifetime';
-import {startMailCatcher, type CaughtMail} from './mailCatcher';
+import type {CaughtMail} from './mail';
+import {startMailCatcher} from './mailCatcher';
 import {requireEmulatorTools, requireFreePorts} from './prerequisites';
 import {request} from './request';
 

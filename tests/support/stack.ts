@@ -1,6 +1,6 @@
 import {readFile} from 'node:fs/promises';
 import {addresses} from '../../dev/stack/addresses';
-import type {CaughtMail} from '../../dev/stack/mailCatcher';
+import {codeIn, type CaughtMail} from '../../dev/stack/mail';
 import {request} from '../../dev/stack/request';
 import type {StackInfo} from '../../dev/stack/stack';
 
@@ -12,7 +12,7 @@ export async function mailTo(email: string): Promise<CaughtMail[]> {
 
 /** The sign-in code in the newest mail to this address. */
 export async function mailedCode(email: string): Promise<string> {
-  const code = (await mailTo(email)).at(-1)?.text.match(/\b\d{6}\b/)?.[0];
+  const code = codeIn((await mailTo(email)).at(-1));
   if (!code) {
     throw new Error(`No code was mailed to ${email}`);
   }

@@ -24,3 +24,8 @@ body,
   font: 18px/1.4 Outfit-Regular;
   text-align: center;
 }
+
+/* On a phone, a multiline field grows with its text. */
+textarea {
+  field-sizing: content;
+}
