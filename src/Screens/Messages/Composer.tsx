@@ -1,23 +1,15 @@
 import {useEffect, useRef, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View, type TextInput} from 'react-native';
-import {
-  Column,
-  FieldError,
-  Icon,
-  IconButton,
-  Row,
-  Text,
-  TextField,
-} from '../../Components';
-import {SIZE} from '../../constant/tokens';
+import {ScrollView, StyleSheet, View, type TextInput} from 'react-native';
+import {Column, IconButton, Row, TextField} from '../../Components';
+import {SIZE, SPACE, TYPE} from '../../constant/tokens';
 import {LIMITS} from '../../domain/limits';
 import {useAction, useAppSelector, useWorkspace} from '../../hooks';
 import {wordingOf, type Composition} from './composition';
+import {EditingBar} from './EditingBar';
+import {LengthNote} from './LengthNote';
 import {QuickReplies} from './QuickReplies';
 import {TranslationBar} from './TranslationBar';
-
-const COUNT_FROM = 0.9 * LIMITS.message;
 
 interface Props {
   threadId: string;
@@ -25,50 +17,6 @@ interface Props {
   onChange(composition: Composition): void;
   /** The message is saved, or the edit was cancelled. */
   onFinish(): void;
-}
-
-function EditingBar({
-  untranslated,
-  onCancel,
-}: {
-  untranslated: boolean;
-  onCancel(): void;
-}): ReactElement {
-  const {t} = useTranslation();
-  return (
-    <Row>
-      <Icon name="pencil" color="link" />
-      <Column grow>
-        <Text variant="strong">{t('messages.editing')}</Text>
-        {untranslated && (
-          <Text variant="caption" color="muted">
-            {t('messages.translation.outdated')}
-          </Text>
-        )}
-      </Column>
-      <IconButton
-        icon="close"
-        label={t('messages.cancelEdit')}
-        onPress={onCancel}
-      />
-    </Row>
-  );
-}
-
-function LengthNote({length}: {length: number}): ReactElement | null {
-  const {t} = useTranslation();
-  if (length > LIMITS.message) {
-    return (
-      <FieldError
-        message={t('common.tooLong', {count: length - LIMITS.message})}
-      />
-    );
-  }
-  return length < COUNT_FROM ? null : (
-    <Text variant="caption" color="muted">
-      {t('messages.count', {length, limit: LIMITS.message})}
-    </Text>
-  );
 }
 
 export function Composer({
@@ -83,8 +31,10 @@ export function Composer({
     state => state.profile.organization.features.translation,
   );
   const field = useRef<TextInput>(null);
-  const {messageId, text, language} = composition;
-  const wording = wordingOf(composition);
+  const {messageId, text} = composition;
+  // A translation that is not on show is never sent.
+  const language = translates ? composition.language : null;
+  const wording = wordingOf({...composition, language});
   const {length} = text.trim();
   const valid = length > 0 && length <= LIMITS.message;
   const setText = (typed: string): void =>
@@ -105,24 +55,29 @@ export function Composer({
 
   return (
     <>
-      {messageId !== null && (
-        <EditingBar
-          untranslated={translates && language !== null && !wording.translation}
-          onCancel={onFinish}
-        />
-      )}
-      {text === '' && messageId === null ? (
-        <QuickReplies onChoose={setText} />
-      ) : (
-        translates && (
-          <TranslationBar
-            key={messageId}
-            composition={composition}
-            valid={valid}
-            onChange={onChange}
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        style={styles.tools}
+        contentContainerStyle={styles.toolsContent}>
+        {messageId !== null && (
+          <EditingBar
+            untranslated={language !== null && !wording.translation}
+            onCancel={onFinish}
           />
-        )
-      )}
+        )}
+        {text === '' && messageId === null ? (
+          <QuickReplies onChoose={setText} />
+        ) : (
+          translates && (
+            <TranslationBar
+              key={messageId}
+              composition={composition}
+              valid={valid}
+              onChange={onChange}
+            />
+          )
+        )}
+      </ScrollView>
       <LengthNote length={length} />
       <Row gap="md" style={styles.entry}>
         <Column grow>
@@ -151,11 +106,14 @@ export function Composer({
 }
 
 const styles = StyleSheet.create({
+  // These give way, so that the keyboard never pushes the field off a small phone.
+  tools: {flexGrow: 0, marginHorizontal: -SPACE.lg},
+  toolsContent: {gap: SPACE.sm, paddingHorizontal: SPACE.lg},
   entry: {alignItems: 'flex-end'},
   field: {
     minHeight: SIZE.field,
     maxHeight: 2 * SIZE.mainAction,
-    paddingVertical: 15,
+    paddingVertical: (SIZE.field - TYPE.body.lineHeight) / 2,
     borderRadius: SIZE.field / 2,
   },
   send: {height: SIZE.field, justifyContent: 'center'},

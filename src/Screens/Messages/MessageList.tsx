@@ -42,6 +42,8 @@ export function MessageList({
   const [firstUnreadId] = useState(
     () => messages.filter(({delivery}) => delivery === null)[unread - 1]?.id,
   );
+  const isAnswered = (index: number): boolean =>
+    messages.slice(0, index).some(({delivery}) => delivery !== null);
   const seen =
     useSignal(useDependencies().ports.visibility) === 'active' && atLatest;
 
@@ -66,7 +68,7 @@ export function MessageList({
         {...item}
         {...actions}
         day={before && dayName(before.at) === day ? null : day}
-        firstUnread={item.id === firstUnreadId}
+        firstUnread={item.id === firstUnreadId && !isAnswered(index)}
       />
     );
   }

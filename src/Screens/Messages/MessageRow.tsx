@@ -93,7 +93,7 @@ export const MessageRow = memo(
               )}
               onPress={() => onPress(message)}
               style={styles.action}>
-              <Icon name={own ? 'pencil' : 'language'} color="border" />
+              <Icon name={own ? 'create-outline' : 'language'} color="border" />
             </Touchable>
           )}
         </Row>

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
-import {ChoiceChip, ScrollArea} from '../../Components';
+import {ScrollView, StyleSheet} from 'react-native';
+import {ChoiceChip} from '../../Components';
 import {SPACE} from '../../constant/tokens';
 
 /** A tap fills the composer and sends nothing, so a bump in the van does no harm. */
@@ -15,7 +15,8 @@ export function QuickReplies({
     t('messages.quickReplies', {returnObjects: true}),
   );
   return (
-    <ScrollArea
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
       horizontal
       showsHorizontalScrollIndicator={false}
       style={styles.strip}
@@ -23,7 +24,7 @@ export function QuickReplies({
       {replies.map(reply => (
         <ChoiceChip key={reply} label={reply} onPress={() => onChoose(reply)} />
       ))}
-    </ScrollArea>
+    </ScrollView>
   );
 }
 

@@ -6,14 +6,15 @@ import {View} from 'react-native';
 import {
   Card,
   Column,
-  IconDisc,
+  DateTile,
+  Icon,
   Row,
   Split,
   StatusChip,
   Text,
   Touchable,
 } from '../../Components';
-import {RADIUS, SPACE} from '../../constant/tokens';
+import {RADIUS, SIZE, SPACE} from '../../constant/tokens';
 import {themedStyles, useAppSelector, useTimeFormat} from '../../hooks';
 import type {ThreadView} from '../../services/messages/types';
 import {useDayName} from './useDayName';
@@ -60,7 +61,13 @@ export function ThreadCard({
       onPress={() => navigation.navigate('Thread', {threadId: id})}>
       <Card>
         <Row gap="md">
-          <IconDisc icon={date ? 'map' : 'headset'} tone="info" size="md" />
+          {date ? (
+            <DateTile date={date} />
+          ) : (
+            <View style={styles.office}>
+              <Icon name="headset" size="lg" color="onPrimary" />
+            </View>
+          )}
           <Column grow gap="xs">
             <Split
               aside={
@@ -105,6 +112,14 @@ export function ThreadCard({
 }
 
 const useStyles = themedStyles(colors => ({
+  office: {
+    width: SIZE.field,
+    height: SIZE.field,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.control,
+    backgroundColor: colors.primary,
+  },
   badge: {
     minWidth: SPACE.xl,
     minHeight: SPACE.xl,

@@ -6,13 +6,12 @@ import {
   type ReactElement,
 } from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View, type FlatList} from 'react-native';
+import {ScrollView, StyleSheet, View, type FlatList} from 'react-native';
 import {
   EmptyState,
   IconButton,
   OfflineBanner,
   Screen,
-  ScrollArea,
   Skeleton,
 } from '../../Components';
 import {SPACE} from '../../constant/tokens';
@@ -40,13 +39,13 @@ function NoMessages({
       <Skeleton />
     </View>
   ) : (
-    <ScrollArea contentContainerStyle={styles.fill}>
+    <ScrollView contentContainerStyle={styles.fill}>
       <EmptyState
         icon="chatbubbles"
         title={t(unknown ? 'messages.earlierUnavailable' : 'messages.none')}
         message={t('messages.noneHint')}
       />
-    </ScrollArea>
+    </ScrollView>
   );
 }
 

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
-import {Button, ScrollArea, Split, Text} from '../../Components';
+import {ScrollView, View} from 'react-native';
+import {Button, Split, Text} from '../../Components';
 import {RADIUS, SIZE, SPACE} from '../../constant/tokens';
 import type {TargetLanguage} from '../../domain/translation';
 import {themedStyles, useAnnouncement} from '../../hooks';
@@ -35,9 +35,9 @@ export function TranslationPreview({
           {title}
         </Text>
       </Split>
-      <ScrollArea tabIndex={0} style={styles.text}>
+      <ScrollView tabIndex={0} style={styles.text}>
         <Text>{text}</Text>
-      </ScrollArea>
+      </ScrollView>
     </View>
   );
 }

@@ -1,5 +1,6 @@
 import {useCallback} from 'react';
 import {useTypedText} from '../../hooks';
+import {DRAFT_KEYS} from '../../services/messages/draftKeys';
 import {BLANK, type Composition} from './composition';
 
 export interface CompositionStore {
@@ -12,8 +13,8 @@ export interface CompositionStore {
 
 /** A thread's unsent message and unfinished edit, which both outlive the screen and a restart. */
 export function useComposition(threadId: string): CompositionStore {
-  const [draft, setDraft] = useTypedText(`message:${threadId}`);
-  const [edit, setEdit] = useTypedText(`messageEdit:${threadId}`);
+  const [draft, setDraft] = useTypedText(DRAFT_KEYS.message + threadId);
+  const [edit, setEdit] = useTypedText(DRAFT_KEYS.edit + threadId);
   const stored = edit || draft;
   const composition: Composition = stored ? JSON.parse(stored) : BLANK;
 

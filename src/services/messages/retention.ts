@@ -1,5 +1,6 @@
 import {DAY} from '../../domain/time';
 import type {Transaction} from '../database/database';
+import {DRAFT_KEYS} from './draftKeys';
 
 /** How long a thread outlasts its route and its latest message: enough for a question after a weekend. */
 const GRACE = 7 * DAY;
@@ -40,6 +41,12 @@ export async function retainThreads(
   await tx.run(
     `DELETE FROM messages WHERE threadId IN (SELECT id ${lapsed})`,
     params,
+  );
+  await tx.run(
+    `DELETE FROM typedText WHERE key IN (
+       SELECT value || gone.id FROM json_each(?), (SELECT id ${lapsed}) AS gone
+     )`,
+    [JSON.stringify(DRAFT_KEYS), ...params],
   );
   await tx.run(`DELETE ${lapsed}`, params);
 }

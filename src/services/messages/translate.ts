@@ -1,4 +1,3 @@
-import {z} from 'zod';
 import {
   TRANSLATION_DEADLINE,
   translationRefusalSchema,
@@ -6,10 +5,9 @@ import {
   type TranslationRequest,
 } from '../../domain/translation';
 import {withDeadline} from '../../lib/deadline';
+import {refusalOf} from '../firebase/errors';
 import type {Core} from '../workspace/types';
 import type {TranslationOutcome} from './types';
-
-const refusalSchema = z.object({details: translationRefusalSchema});
 
 /** Never queued: text leaves the phone for translation at the tap, or not at all. */
 export async function translate(
@@ -26,7 +24,7 @@ export async function translate(
     );
   } catch (error) {
     return {
-      problem: refusalSchema.safeParse(error).data?.details.reason ?? 'failed',
+      problem: refusalOf(error, translationRefusalSchema)?.reason ?? 'failed',
     };
   }
 }
