@@ -1,6 +1,6 @@
 import type {Auth} from 'firebase/auth';
-import type * as live from 'firebase/firestore';
-import type * as lite from 'firebase/firestore/lite';
+import * as live from 'firebase/firestore';
+import * as lite from 'firebase/firestore/lite';
 import {httpsCallable, type Functions} from 'firebase/functions';
 import {CodedError} from '../../lib/codedError';
 import type {Backend} from '../ports/backend';
@@ -22,6 +22,9 @@ export function createBackend({
   store,
   openLiveStore,
 }: FirebaseServices): Backend {
+  // By default a failed request is logged whole, with its patient data.
+  lite.setLogLevel('silent');
+  live.setLogLevel('silent');
   return {
     auth: createAuthentication(auth),
     listeners: createListeners(openLiveStore),

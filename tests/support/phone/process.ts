@@ -16,15 +16,14 @@ export function createProcess(ports: Ports, disk: Disk) {
   const releases = new Set<() => void>();
   let alive = true;
 
-  const mortal = <Port extends object>(port: Port): Port =>
-    new Proxy(port, {
-      get:
-        (target, name) =>
+  const mortal = <Port extends object>(port: Port) =>
+    Object.fromEntries(
+      Object.entries(port).map(([name, method]) => [
+        name,
         (...args: unknown[]) =>
-          alive
-            ? Reflect.get(target, name)(...args).finally(() => alive || never())
-            : never(),
-    });
+          alive ? method(...args).finally(() => alive || never()) : never(),
+      ]),
+    ) as Port;
 
   function held(release: () => void) {
     const letGo = () => {
