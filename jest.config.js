@@ -12,6 +12,7 @@ const TRANSPILED = [
   '@?firebase',
   '@noble',
   'nanoid',
+  'nitro-core',
   'p-map',
 ];
 
@@ -24,6 +25,7 @@ const shared = {
 const onPhone = {
   ...shared,
   preset: '@react-native/jest-preset',
+  resolver: 'react-native-reanimated/jest/resolver',
   testMatch: ['<rootDir>/{src,tests}/native/**/*.test.{ts,tsx}'],
 };
 

@@ -22,7 +22,7 @@ export default defineConfig({
     },
   },
   webServer: {
-    command: 'tsx tests/support/browser/serve.ts',
+    command: 'node --import tsx tests/support/browser/serve.ts',
     url: `${addresses.acceptance}/app/`,
     timeout: 300_000,
   },

@@ -34,6 +34,7 @@ export const webPorts = {dev: 5173 + offset, acceptance: 4173 + offset};
 
 export const addresses = {
   control: `http://${HOST}:${stackPorts.control}`,
+  functions: `http://${HOST}:${stackPorts.functions}/${PROJECT_ID}/us-central1`,
   dev: `http://${HOST}:${webPorts.dev}`,
   acceptance: `http://${HOST}:${webPorts.acceptance}`,
 };
