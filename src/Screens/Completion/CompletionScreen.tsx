@@ -1,3 +1,4 @@
+import {CommonActions} from '@react-navigation/native';
 import {useLayoutEffect, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {EmptyState, Screen} from '../../Components';
@@ -35,6 +36,24 @@ export function CompletionScreen({
     [proof, stopId, language],
   );
 
+  /** The stop may have been opened from Today, and dispatch may have taken its route away. */
+  function leaveFor(routeId: string): void {
+    const stack = navigation.getState();
+    const isOnPhone = day.state.get().routes.some(({id}) => id === routeId);
+    const detail = {
+      ...stack.routes.find(({name}) => name === 'Route'),
+      name: 'Route',
+      params: {routeId},
+    };
+    const routes = [
+      ...stack.routes.slice(0, 1),
+      ...(isOnPhone ? [detail] : []),
+    ];
+    navigation.dispatch(
+      CommonActions.reset({...stack, routes, index: routes.length - 1}),
+    );
+  }
+
   const submit = useAction(async (entry: OpenDraft) => {
     setLeaving(entry);
     try {
@@ -45,12 +64,7 @@ export function CompletionScreen({
     }
     haptics.play('success');
     showToast(t('proof.form.submitted'), 'success');
-    const {routeId} = entry.draft.visit.stop;
-    if (day.state.get().routes.some(({id}) => id === routeId)) {
-      navigation.popTo('Route', {routeId});
-    } else {
-      navigation.popToTop();
-    }
+    leaveFor(entry.draft.visit.stop.routeId);
   });
 
   const entry = leaving ?? open;

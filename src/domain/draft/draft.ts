@@ -6,6 +6,7 @@ import type {Stop} from '../stop';
 import {answerFor, NO_ANSWER} from './items';
 import {findProblems} from './problems';
 import {clearSignature, vouchesFor} from './signing';
+import {tidyText} from './tidy';
 import type {Draft, FormChange, Visit} from './types';
 
 export function visitTo(
@@ -62,7 +63,7 @@ export function editDraft(draft: Draft, change: FormChange): Draft {
     },
   };
   return signature && !vouchesFor(signature, edited)
-    ? clearSignature(edited)
+    ? {...clearSignature(draft), form: edited.form}
     : edited;
 }
 
@@ -119,7 +120,7 @@ export function sealDraft(
     record: draft.signature.record,
     signature: draft.signature.file,
     photos: draft.photos,
-    note: draft.form.note.trim() || null,
+    note: tidyText(draft.form.note) || null,
   };
   return completionSchema.parse({...content, sha256: hashCompletion(content)});
 }

@@ -1,6 +1,7 @@
 import type {RecordedItem} from '../completion';
 import type {StopItem} from '../stop';
 import {checkSerial} from './serial';
+import {tidyLine} from './tidy';
 import type {Draft, FormChange, ItemAnswer} from './types';
 
 export const NO_ANSWER: ItemAnswer = {
@@ -10,11 +11,6 @@ export const NO_ANSWER: ItemAnswer = {
   serial: null,
   condition: null,
 };
-
-/** One line of typed text, without stray spaces. */
-export function tidyLine(typed: string): string {
-  return typed.trim().replace(/\s+/g, ' ');
-}
 
 export function answerFor({form}: Draft, item: StopItem): ItemAnswer {
   return {...NO_ANSWER, ...form.items[item.id]};

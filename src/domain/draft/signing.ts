@@ -1,7 +1,8 @@
 import stableStringify from 'fast-json-stable-stringify';
 import type {SignedRecord} from '../completion';
-import {recordItem, tidyLine} from './items';
+import {recordItem} from './items';
 import {composeStatement} from './statement';
+import {tidyLine} from './tidy';
 import type {Draft, Signature, SignedForm} from './types';
 
 /** Everything that a signature vouches for, apart from when it was made. */
