@@ -3,9 +3,10 @@ import path from 'node:path';
 import {ROOT} from '../../../dev/stack/lifetime';
 import deployed from '../../../firestore.indexes.json';
 import {assertIndexed} from '../../support/indexes';
-import {STORED} from '../cases/access';
+import {access, STORED} from '../cases/access';
 import {dayOf} from '../cases/reads';
 import {collectionOf} from '../support/case';
+import {IN_ORG} from '../support/cast';
 import {findQueries} from './findQueries';
 
 function read(folder: string, pattern: RegExp): string[] {
@@ -44,6 +45,14 @@ test.each([
 
 test.each(['routes', 'stops'])("a driver's day of %s has an index", name => {
   expect(() => assertIndexed(dayOf(name))).not.toThrow();
+});
+
+test('each list that is open to dispatch has an index on orgId', () => {
+  const lists = access.flatMap(({request, allowed}) =>
+    'list' in request && allowed.dispatch ? [request.list] : [],
+  );
+  expect(lists).not.toEqual([]);
+  lists.forEach(list => assertIndexed({...list, where: [IN_ORG]}));
 });
 
 describe('an index that grows at one end caps its writes', () => {
