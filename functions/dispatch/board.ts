@@ -57,12 +57,12 @@ export class Board {
   /** Returns whether there was anything to write. */
   write(): boolean {
     const changes = this.changes();
-    for (const [path, {id: _id, ...fields}] of changes) {
+    changes.forEach(([path, {id: _id, ...fields}]) => {
       this.transaction.set(this.desk.db.doc(path), {
         ...toStored(fields),
         updatedAt: FieldValue.serverTimestamp(),
       });
-    }
+    });
     return changes.length > 0;
   }
 

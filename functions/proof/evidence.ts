@@ -1,6 +1,5 @@
 import {createHash} from 'node:crypto';
 import type {DocumentSnapshot} from 'firebase-admin/firestore';
-import {z} from 'zod';
 import {
   hashCompletion,
   receivedCompletionSchema,

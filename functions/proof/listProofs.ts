@@ -12,7 +12,7 @@ const dateRange = z
   .strictObject({
     from: calendarDate,
     to: calendarDate,
-    pageSize: z.int().min(1).max(1000).default(500),
+    pageSize: z.int().positive().default(1000),
   })
   .refine(({from, to}) => from <= to, {
     path: ['to'],
