@@ -33,6 +33,7 @@ export interface ConsentKeeper {
   begin(consentedAt: number, isWanted: () => boolean): Promise<void>;
   /** Changes `choice` before it returns, and even if the save then fails. */
   end(interruption: Interruption | null): Promise<void>;
+  hasUnsavedEnd(): boolean;
   /** Saves an end that could not be saved when it was made. */
   saveEnd(): Promise<void>;
   /** Ends sharing here if another phone has turned it off or taken it over. */
@@ -127,6 +128,7 @@ export async function loadConsent(
   return {
     choice,
     end,
+    hasUnsavedEnd: () => ending !== null,
     saveEnd,
     note: change =>
       database.transaction(tx => saved.save(tx, {...saved.get(), ...change})),

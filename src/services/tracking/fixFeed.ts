@@ -21,7 +21,10 @@ type FeedRequest = Omit<LocationRequest, 'onFix'>;
 export interface FeedState {
   position: Fix | null;
   stalled: boolean;
+  lastFixAt: number | null;
 }
+
+const IDLE: FeedState = {position: null, stalled: false, lastFixAt: null};
 
 export interface FixFeed {
   state: Signal<FeedState>;
@@ -34,7 +37,7 @@ export interface FixFeed {
 }
 
 export function createFixFeed({location, clock}: Ports): FixFeed {
-  const state = createSignal<FeedState>({position: null, stalled: false});
+  const state = createSignal(IDLE);
   const fixes = createEmitter<Fix>();
   // Unknown at launch, when a task may be left from the last one, and after the source has failed.
   let running: string | undefined;
@@ -42,7 +45,7 @@ export function createFixFeed({location, clock}: Ports): FixFeed {
   let cancelWatchdog: Unsubscribe | undefined;
 
   function stall(): void {
-    state.set({position: null, stalled: true});
+    state.set({...state.get(), position: null, stalled: true});
   }
 
   function expectFix(): void {
@@ -69,7 +72,7 @@ export function createFixFeed({location, clock}: Ports): FixFeed {
         });
         if (fix && isCurrent() && !isCached(fix)) {
           expectFix();
-          state.set({position: fix, stalled: false});
+          state.set({position: fix, stalled: false, lastFixAt: clock.now()});
           fixes.emit(fix);
         }
       },
@@ -78,7 +81,7 @@ export function createFixFeed({location, clock}: Ports): FixFeed {
 
   function stop(): Promise<void> {
     cancelWatchdog?.();
-    state.set({position: null, stalled: false});
+    state.set(IDLE);
     return location.stop();
   }
 
@@ -98,7 +101,7 @@ export function createFixFeed({location, clock}: Ports): FixFeed {
       } catch {
         if (isCurrent()) {
           running = undefined;
-          state.set({position: null, stalled: request !== null});
+          state.set({...IDLE, stalled: request !== null});
         }
       }
     },

@@ -1,6 +1,7 @@
 import {LIMITS} from '../../domain/limits';
 import type {Ping, PingBatch} from '../../domain/location';
 import {paths} from '../../domain/paths';
+import {chunk} from '../../lib/chunk';
 import type {Signal} from '../../lib/signal';
 import type {Transaction} from '../database/database';
 import {loadSetting} from '../database/setting';
@@ -16,11 +17,11 @@ const PINGS_PER_ROUND = 10 * LIMITS.pingsPerBatch;
 type Batch = Omit<PingBatch, 'expiresAt'>;
 
 interface Activity {
-  lastFixAt: number | null;
+  lastPingAt: number | null;
   lastSentAt: number | null;
 }
 
-const NO_ACTIVITY: Activity = {lastFixAt: null, lastSentAt: null};
+const NO_ACTIVITY: Activity = {lastPingAt: null, lastSentAt: null};
 
 /** The unsent pings: first rows in a table, then batches in the queue. */
 export interface PingLog {
@@ -101,7 +102,7 @@ export async function loadPingLog(
             ping.recordedAt,
             JSON.stringify(ping),
           ]);
-          await activity.save(tx, {...activity.get(), lastFixAt: clock.now()});
+          await activity.save(tx, {...activity.get(), lastPingAt: clock.now()});
         }
         return countPings(tx);
       });
@@ -116,14 +117,8 @@ export async function loadPingLog(
           'SELECT position, body FROM pings ORDER BY position LIMIT ?',
           [PINGS_PER_ROUND],
         );
-        for (
-          let first = 0;
-          first < rows.length;
-          first += LIMITS.pingsPerBatch
-        ) {
-          const pings = rows
-            .slice(first, first + LIMITS.pingsPerBatch)
-            .map((row): Ping => JSON.parse(row.body));
+        const round = Array.from(rows, (row): Ping => JSON.parse(row.body));
+        for (const pings of chunk(round, LIMITS.pingsPerBatch)) {
           await outbox.add(tx, {periodId, pings});
         }
         await tx.run('DELETE FROM pings WHERE position <= ?', [

@@ -44,9 +44,10 @@ export async function createTrackingService(
     const allowed = isOn() ? access.get() : null;
     const mode = allowed && modeFor(allowed, ports.visibility.get());
     cancelCheck?.();
-    if (isOn()) {
+    if (isOn() || (!closed && consent.hasUnsavedEnd())) {
       cancelCheck = ports.clock.after(CHECK_INTERVAL, check);
-    } else {
+    }
+    if (!isOn()) {
       batcher.reset();
       offerOff.withdraw();
     }

@@ -44,7 +44,8 @@ function warningsFor(
 function read(sources: Sources): TrackingState {
   const choice = sources.choice.get();
   const access = sources.access.get();
-  const {position, stalled} = sources.feed.get();
+  const {position, stalled, lastFixAt} = sources.feed.get();
+  const {lastPingAt, lastSentAt} = sources.activity.get();
   const status = statusOf(choice);
   return {
     status,
@@ -55,7 +56,9 @@ function read(sources: Sources): TrackingState {
     interruption: choice.interruption,
     offerOff: sources.offerOff.get(),
     position,
-    ...sources.activity.get(),
+    // Only a ping's time outlasts a restart.
+    lastFixAt: lastFixAt ?? lastPingAt,
+    lastSentAt,
   };
 }
 
