@@ -25,7 +25,8 @@ export function createNodeSqlDriver(folder: string): SqlDriver {
         async execute(sql, params) {
           const statement = database.prepare<unknown[], SqlRow>(sql);
           if (statement.reader) {
-            return statement.all(...params).map(withPlainBytes);
+            // Under Jest the addon's arrays belong to another realm, which Firestore rejects.
+            return Array.from(statement.all(...params), withPlainBytes);
           }
           statement.run(...params);
           return [];
