@@ -1,5 +1,5 @@
 import {MINUTE} from '../../domain/time';
-import {createSignal, type Signal} from '../../lib/signal';
+import {createEmitter, type Signal} from '../../lib/signal';
 import type {Database} from '../database/database';
 import {loadSetting} from '../database/setting';
 import type {Clock} from '../ports/device';
@@ -63,9 +63,20 @@ export async function loadSyncStatus(
     lastSyncedAt: lastAnswer.get(),
   });
 
-  const status = createSignal(describe());
-  [connection.online, sender.sending, queue.actions, lastAnswer].forEach(
-    source => source.subscribe(() => status.set(describe())),
-  );
-  return status;
+  // Worked out only when it is read, by which time every kind of action is defined.
+  let current: SyncStatus | null = null;
+  const get = (): SyncStatus => (current ??= describe());
+  const changes = createEmitter();
+  for (const source of [
+    connection.online,
+    sender.sending,
+    queue.actions,
+    lastAnswer,
+  ]) {
+    source.subscribe(() => {
+      current = null;
+      changes.emit();
+    });
+  }
+  return {get, subscribe: listener => changes.subscribe(() => listener(get()))};
 }
