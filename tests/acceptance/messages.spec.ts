@@ -1,7 +1,15 @@
+import type {Locator} from '@playwright/test';
 import {DAY} from '../../src/domain/time';
 import {expect, test} from '../support/browser';
 import {openThread} from '../support/browser/thread';
 import {addMessageHistory} from '../support/messageHistory';
+
+const scrollBackTo = (target: Locator) =>
+  expect(async () => {
+    await target.page().getByRole('list').hover();
+    await target.page().mouse.wheel(0, -2000);
+    await expect(target).toBeInViewport({timeout: 200});
+  }).toPass({intervals: [0]});
 
 test('acceptance 11: a message sent offline reads queued, then sent once online', async ({
   page,
@@ -70,13 +78,13 @@ test('unread counts follow what the driver has seen, and history loads on scroll
   await expect(tab).toContainText('49');
   await phone.checkScreen('threads');
 
+  await phone.change({network: 'offline'});
   const {button, bubble} = await openThread(page);
   await expect(bubble('Message 60')).toBeInViewport();
-  await expect(async () => {
-    await page.getByRole('list').hover();
-    await page.mouse.wheel(0, -2000);
-    await expect(bubble('Message 1')).toBeInViewport({timeout: 200});
-  }).toPass({intervals: [0]});
+  await scrollBackTo(page.getByText('Earlier messages need a connection.'));
+  await phone.checkScreen('thread-history-offline');
+  await phone.change({network: 'online'});
+  await scrollBackTo(bubble('Message 1'));
 
   await office.sendMessage(driver, 'Are you free at noon?');
   await expect(button('1 unread')).toBeVisible();

@@ -1,4 +1,10 @@
-import {useEffect, useState, type ReactElement, type RefObject} from 'react';
+import {
+  memo,
+  useEffect,
+  useState,
+  type ReactElement,
+  type RefObject,
+} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, FlatList, StyleSheet, View} from 'react-native';
 import {Banner, Button} from '../../Components';
@@ -27,7 +33,7 @@ interface Props extends MessageActions {
   listRef: RefObject<FlatList<MessageView> | null>;
 }
 
-export function MessageList({
+function MessageListView({
   conversation: {messages, hasEarlier},
   unread,
   listRef,
@@ -99,7 +105,8 @@ export function MessageList({
             </View>
           ) : null
         }
-        onEndReached={hasEarlier ? earlier.ask : undefined}
+        // The banner changes the list's length, which would ask again without end.
+        onEndReached={hasEarlier && !earlier.failed ? earlier.ask : undefined}
         onScroll={({nativeEvent}) =>
           setAtLatest(nativeEvent.contentOffset.y < NEAR_LATEST)
         }
@@ -125,9 +132,12 @@ export function MessageList({
   );
 }
 
+/** Typing in the composer must not render the list again. */
+export const MessageList = memo(MessageListView);
+
 const styles = StyleSheet.create({
   // The list is upside down, so this starts a short thread under the header.
   content: {flexGrow: 1, justifyContent: 'flex-end'},
   top: {padding: SPACE.lg},
-  jump: {position: 'absolute', bottom: SPACE.md, alignSelf: 'center'},
+  jump: {position: 'absolute', bottom: SPACE.md, right: SPACE.lg},
 });

@@ -35,7 +35,7 @@ export function TranslationPreview({
           {title}
         </Text>
       </Split>
-      <ScrollView tabIndex={0} style={styles.text}>
+      <ScrollView nestedScrollEnabled tabIndex={0} style={styles.text}>
         <Text>{text}</Text>
       </ScrollView>
     </View>

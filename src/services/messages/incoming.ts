@@ -3,8 +3,8 @@ import {
   messageSchema,
   threadSchema,
 } from '../../domain/message';
+import type {Signal} from '../../lib/signal';
 import type {Transaction} from '../database/database';
-import type {DayService} from '../day/types';
 import type {Core} from '../workspace/types';
 import {openChangeFeed} from './changeFeed';
 import {createHistory} from './history';
@@ -12,6 +12,7 @@ import type {Mailbox} from './mailbox';
 import {saveMessages, toStoredMessage} from './messageRows';
 import {parseEach} from './parseEach';
 import {noteActivity, retainThreads} from './retention';
+import type {Roster} from './roster';
 import {saveThreads} from './threadRows';
 
 interface Incoming {
@@ -22,7 +23,7 @@ interface Incoming {
 /** Keeps the phone's threads in step with the server and with the routes. Threads `inUse` are never dropped. */
 export async function followServer(
   core: Core,
-  day: DayService,
+  roster: Signal<Roster>,
   mailbox: Mailbox,
   inUse: () => string[],
 ): Promise<Incoming> {
@@ -30,7 +31,7 @@ export async function followServer(
   const history = createHistory(core, mailbox);
   const held = (): string[] => [
     DISPATCH_THREAD,
-    ...day.state.get().routes.map(({id}) => id),
+    ...roster.get().routes.map(({id}) => id),
   ];
 
   async function tidy(tx: Transaction): Promise<void> {
@@ -78,21 +79,16 @@ export async function followServer(
     await fetchNewThreads();
   }
 
-  let followed = '';
   function followRoutes(): void {
-    const current = [day.state.get().today, ...held()].join();
-    if (current !== followed) {
-      followed = current;
-      core.database
-        .transaction(tidy)
-        .then(fetchNewThreads)
-        // The next catch-up does both again.
-        .catch(() => undefined);
-    }
+    core.database
+      .transaction(tidy)
+      .then(fetchNewThreads)
+      // The next catch-up does both again.
+      .catch(() => undefined);
   }
 
   followRoutes();
-  core.onClose(day.state.subscribe(followRoutes));
+  core.onClose(roster.subscribe(followRoutes));
   feeds.forEach(feed => feed.watch(fetchNewThreads));
   core.onCatchUp(catchUp);
   core.onPurge(async tx => {

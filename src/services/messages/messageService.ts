@@ -7,6 +7,7 @@ import {openMailbox} from './mailbox';
 import {saveTranslation} from './messageRows';
 import {createOutgoing} from './outgoing';
 import {createMarkRead} from './readMarkers';
+import {followRoster} from './roster';
 import {translate} from './translate';
 import type {MessageService, MessageState} from './types';
 import {viewMessages} from './views';
@@ -17,15 +18,16 @@ export async function createMessageService(
 ): Promise<MessageService> {
   const mailbox = await openMailbox(core.database);
   const outgoing = createOutgoing(core, mailbox);
+  const roster = followRoster(core, day);
 
   const view = (): MessageState =>
-    viewMessages(mailbox.get(), day.state.get().routes, outgoing.unsent());
+    viewMessages(mailbox.get(), roster.get().routes, outgoing.unsent());
   const state = createSignal(view());
-  for (const source of [mailbox, day.state, ...outgoing.changes]) {
+  for (const source of [mailbox, roster, ...outgoing.changes]) {
     core.onClose(source.subscribe(() => state.set(view())));
   }
 
-  const incoming = await followServer(core, day, mailbox, () =>
+  const incoming = await followServer(core, roster, mailbox, () =>
     outgoing
       .unsent()
       .map(({payload}) => payload.threadId)

@@ -1,9 +1,9 @@
 import {DISPATCH_THREAD} from '../../domain/message';
-import type {Route} from '../../domain/route';
 import {groupBy} from '../../lib/groupBy';
 import type {MailboxRows} from './mailbox';
 import {UNSTAMPED, type StoredMessage} from './messageRows';
 import type {UnsentMessage} from './outgoing';
+import type {Roster} from './roster';
 import type {Delivery, MessageState, MessageView, ThreadView} from './types';
 
 type Heading = Pick<ThreadView, 'id' | 'title' | 'date'>;
@@ -72,7 +72,7 @@ function inListOrder(a: ThreadView, b: ThreadView): number {
 
 export function viewMessages(
   {threads, shown}: MailboxRows,
-  routes: Pick<Route, 'id' | 'name' | 'date'>[],
+  routes: Roster['routes'],
   unsent: UnsentMessage[],
 ): MessageState {
   const stored = new Map(threads.map(thread => [thread.id, thread]));
