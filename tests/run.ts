@@ -67,7 +67,8 @@ function runJest(defer: Defer, files: string[]): Promise<Tally> {
     defer,
     reportFile => [
       require.resolve('jest/bin/jest'),
-      ...files,
+      // Jest reads each as a pattern, to be found anywhere in a full path.
+      ...files.map(file => path.join(ROOT, file).replace(/[^\w/-]/g, '\\$&')),
       ...(title ? [`--testNamePattern=${title}`] : []),
       `--maxWorkers=${workers}`,
       '--json',

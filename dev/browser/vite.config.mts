@@ -37,7 +37,12 @@ export default defineConfig(({command, mode}) => {
     clearScreen: false,
     define,
     plugins: [worklets()],
-    resolve: {alias: {'react-native': 'react-native-web'}, extensions},
+    resolve: {
+      alias: {'react-native': 'react-native-web'},
+      extensions,
+      // Vite would add `jsnext:main`, which gives moment's locales a second copy of moment.
+      mainFields: ['browser', 'module'],
+    },
     worker: {format: 'es', rolldownOptions: {checks: {bundlerTimings: false}}},
     optimizeDeps: {
       // It finds its WebAssembly file beside its own.

@@ -43,11 +43,22 @@ export function findChromium(): string {
   return found;
 }
 
+/** The ports above 2500 that the Fetch standard blocks. */
+const BLOCKED = [
+  3659, 4045, 4190, 5060, 5061, 6000, 6566, 6665, 6666, 6667, 6668, 6669, 6679,
+  6697, 10080,
+];
+
 /** Takes ports by the name of what would use them. */
 export async function requireFreePorts(
   ports: Record<string, number>,
 ): Promise<void> {
   for (const [name, port] of Object.entries(ports)) {
+    if (BLOCKED.includes(port)) {
+      throw new SetupError(
+        `Browsers refuse port ${port} (${name}). Choose another PORCHLIGHT_PORT_OFFSET.`,
+      );
+    }
     const close = await listen(createServer(), port).catch(() => {
       throw new SetupError(
         `Port ${port} (${name}) is in use. Stop what holds it, or move every port with PORCHLIGHT_PORT_OFFSET=10.`,
