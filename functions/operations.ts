@@ -11,6 +11,7 @@ export {
 export {
   createOrganization,
   getOrganization,
+  timeZoneInput,
   updateOrganization,
   type NewOrganization,
 } from './accounts/organizations';

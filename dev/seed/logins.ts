@@ -22,3 +22,5 @@ export const COLLEAGUE = {
   email: 'colleague@example.com',
   displayName: 'Marcus Bell',
 };
+
+export const SEEDED_ORGANIZATION = 'lakeside';

@@ -1,7 +1,7 @@
 import * as operations from '../../functions/operations';
 import {dateInZone, DAY, HOUR} from '../../src/domain/time';
 import {systemClock} from '../../src/lib/systemClock';
-import {COLLEAGUE, LOGINS} from './logins';
+import {COLLEAGUE, LOGINS, SEEDED_ORGANIZATION} from './logins';
 import {drawStops, startOfWork} from './stops';
 
 /** A supplier in this computer's time zone, at the start of a day that is running a little late. */
@@ -9,7 +9,7 @@ export async function seed(
   server: operations.Server,
 ): Promise<operations.Desk> {
   const {id, timeZone} = await operations.createOrganization(server, {
-    id: 'lakeside',
+    id: SEEDED_ORGANIZATION,
     name: 'Lakeside Home Medical',
     timeZone: systemClock.timeZone(),
     dispatchPhone: '(608) 555-0100',

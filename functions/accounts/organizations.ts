@@ -11,7 +11,7 @@ import {DEFAULT_FITTING_CHECKLIST} from './fittingChecklist';
 
 const {shape} = organizationSchema;
 
-const timeZone = z.string().transform((name, context) => {
+export const timeZoneInput = z.string().transform((name, context) => {
   try {
     return new Intl.DateTimeFormat('en', {
       timeZone: name.trim(),
@@ -24,7 +24,7 @@ const timeZone = z.string().transform((name, context) => {
 
 const settings = z.strictObject({
   name: typed(shape.name),
-  timeZone,
+  timeZone: timeZoneInput,
   dispatchPhone: typed(shape.dispatchPhone.unwrap()).nullable(),
   features: shape.features.strict(),
   fittingChecklist: shape.fittingChecklist.refine(

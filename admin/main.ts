@@ -1,0 +1,3 @@
+import {runAdmin} from './program';
+
+runAdmin();

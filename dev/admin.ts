@@ -1,0 +1,8 @@
+import {runAdmin} from '../admin/program';
+import {SEEDED_ORGANIZATION} from './seed/logins';
+import {emulatorEnvironment} from './stack/addresses';
+
+Object.assign(process.env, emulatorEnvironment, {
+  PORCHLIGHT_ORG: SEEDED_ORGANIZATION,
+});
+runAdmin();
