@@ -6,7 +6,7 @@ import {officeEndpoints} from './office/endpoints';
 import {emulatedServer} from './office/server';
 import {LOGINS} from './seed/logins';
 import {seed} from './seed/seed';
-import {addresses, HOST, webPorts} from './stack/addresses';
+import {addresses, webPorts} from './stack/addresses';
 import {listen, serve, type Endpoints} from './stack/http';
 import {ROOT, runCommand, type Defer} from './stack/lifetime';
 import {requireFreePorts} from './stack/prerequisites';

@@ -37,9 +37,9 @@ export async function runCommand(
   });
 
   const code = await Promise.race([
-    command(stop => stops.push(stop)).catch(report),
+    command(stop => stops.push(stop)),
     interrupted,
-  ]);
+  ]).catch(report);
   for (let stop = stops.pop(); stop; stop = stops.pop()) {
     await Promise.resolve().then(stop).catch(report);
   }

@@ -29,3 +29,16 @@ body,
 textarea {
   field-sizing: content;
 }
+
+/* A desktop window shows the app at a phone's width. Containment keeps its dialogs inside. */
+@media (width > 700px) {
+  html {
+    background: #8190a5;
+  }
+  body {
+    width: 430px;
+    margin: auto;
+    background: white;
+    contain: paint;
+  }
+}

@@ -9,13 +9,15 @@ type Strokes = Drawing['strokes'];
 const PEN_WIDTH = 3;
 const PIXELS_PER_POINT = 2;
 
-/** Each stroke begins with a line of no length, so that a tap leaves a dot. */
+/** Curves from midpoint to midpoint, as a pen would. A tap leaves a dot. */
 function outline(strokes: Strokes): string {
   return strokes
     .flatMap(stroke =>
-      stroke.map(({x, y}, index) =>
-        index === 0 ? `M${x} ${y}h0` : `L${x} ${y}`,
-      ),
+      stroke.map(({x, y}, index) => {
+        const next = stroke[index + 1] ?? {x, y};
+        const start = index === 0 ? `M${x} ${y}` : '';
+        return `${start}Q${x} ${y} ${(x + next.x) / 2} ${(y + next.y) / 2}`;
+      }),
     )
     .join('');
 }
