@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useWindowDimensions} from 'react-native';
 import {
   Button,
   Column,
@@ -8,6 +9,8 @@ import {
   Screen,
   Text,
 } from '../../Components';
+import {PING_RETENTION} from '../../domain/location';
+import {DAY} from '../../domain/time';
 import {useAction, useAppSelector, useWorkspace} from '../../hooks';
 import type {ScreenProps} from '../../Navigations/params';
 
@@ -18,6 +21,9 @@ const POINTS = [
   {topic: 'choice', icon: 'toggle'},
 ] as const;
 
+/** On a shorter screen the buttons follow the text, so that nobody agrees to what they have not seen. */
+const FULL_HEIGHT = 840;
+
 /** What is sent, to whom and when. It comes before any of the system's prompts. */
 export function ConsentScreen({
   navigation,
@@ -25,6 +31,8 @@ export function ConsentScreen({
   const {t} = useTranslation();
   const {tracking} = useWorkspace();
   const organization = useAppSelector(state => state.profile.organization.name);
+  const {height, fontScale} = useWindowDimensions();
+  const fits = height / fontScale >= FULL_HEIGHT;
 
   function leave(): void {
     if (navigation.isFocused()) {
@@ -33,27 +41,26 @@ export function ConsentScreen({
   }
 
   const agree = useAction(() => tracking.agree().then(leave));
+  const answers = (
+    <Column gap="sm">
+      <Button
+        label={t('sharing.consent.agree')}
+        busy={agree.busy}
+        onPress={agree.run}
+      />
+      <Button
+        variant="tonal"
+        label={t('sharing.consent.decline')}
+        disabled={agree.busy}
+        onPress={leave}
+      />
+    </Column>
+  );
 
   return (
-    <Screen
-      back
-      footer={
-        <>
-          <Button
-            label={t('sharing.consent.agree')}
-            busy={agree.busy}
-            onPress={agree.run}
-          />
-          <Button
-            variant="tonal"
-            label={t('sharing.consent.decline')}
-            disabled={agree.busy}
-            onPress={leave}
-          />
-        </>
-      }>
+    <Screen back footer={fits && answers}>
       <Column gap="lg">
-        <IconDisc icon="location" tone="info" size="lg" />
+        {fits && <IconDisc icon="location" tone="info" size="lg" />}
         <Text role="heading" variant="title">
           {t('sharing.consent.title')}
         </Text>
@@ -64,10 +71,14 @@ export function ConsentScreen({
             key={topic}
             icon={icon}
             title={t(`sharing.consent.${topic}.title`)}
-            detail={t(`sharing.consent.${topic}.body`, {organization})}
+            detail={t(`sharing.consent.${topic}.body`, {
+              organization,
+              days: PING_RETENTION / DAY,
+            })}
           />
         ))}
       </Column>
+      {!fits && answers}
     </Screen>
   );
 }

@@ -1,68 +1,49 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 import {CardList, Column, IconRow, Switch} from '../../Components';
-import type {Tone} from '../../constant/palette';
-import {SPACE} from '../../constant/tokens';
 import {useAction, useWorkspace} from '../../hooks';
-import type {SharingStatus} from '../../services/tracking/types';
-import {InterruptionBanner, WarningBanner} from './SharingProblems';
+import {SharingProblems} from './SharingProblems';
 import {useSharing} from './useSharing';
 import {useStatusLine} from './useStatusLine';
 import {useTurnOff} from './useTurnOff';
-
-const TONES: Record<SharingStatus, Tone> = {
-  on: 'success',
-  off: 'neutral',
-  permission_missing: 'warning',
-};
 
 /** The switch in Account, with everything that is in the way of sharing. */
 export function SharingCard(): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const status = useSharing('status');
+  const isOn = useSharing('status') === 'on';
   const consented = useSharing('consented');
   const asking = useSharing('asking');
-  const warnings = useSharing('warnings');
-  const interruption = useSharing('interruption');
+  const hasProblem = useSharing('warnings').length > 0;
   const statusLine = useStatusLine();
   const turnOn = useAction(useWorkspace().tracking.turnOn).run;
   const turnOff = useTurnOff();
-  const start = consented ? turnOn : () => navigation.navigate('Consent');
-  // A removed permission has its own warning here.
-  const interrupted =
-    interruption !== null && interruption !== 'permission_revoked';
+  const soundTone = isOn ? 'success' : 'neutral';
+
+  function start(): unknown {
+    return consented ? turnOn() : navigation.navigate('Consent');
+  }
 
   return (
     <CardList>
       <Column>
         <IconRow
           icon="location"
-          tone={TONES[status]}
+          tone={hasProblem ? 'warning' : soundTone}
           title={t('sharing.title')}
           detail={statusLine}
           trailing={
             <Switch
               label={t('sharing.title')}
-              value={status === 'on'}
+              value={isOn}
               disabled={asking}
               onChange={on => (on ? start() : turnOff())}
             />
           }
         />
-        {(interrupted || warnings.length > 0) && (
-          <Column gap="sm" style={styles.problems}>
-            {interrupted && <InterruptionBanner interruption={interruption} />}
-            {warnings.map(warning => (
-              <WarningBanner key={warning} warning={warning} />
-            ))}
-          </Column>
-        )}
+        <SharingProblems />
       </Column>
     </CardList>
   );
 }
-
-const styles = StyleSheet.create({problems: {paddingBottom: SPACE.md}});

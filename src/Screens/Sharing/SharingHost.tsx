@@ -21,11 +21,11 @@ export function SharingHost(): ReactElement {
     [tracking, title, text],
   );
 
-  // Spoken here, once, since Today and Account are mounted together and both show it.
+  // Spoken from here, so that it is heard once and on any screen.
   useAnnouncement(
     interruption
-      ? t(`sharing.interruption.${interruption}`)
-      : warning && t(`sharing.warning.${warning}`),
+      ? t('sharing.stopped')
+      : warning && t(`sharing.warning.${warning}.title`),
   );
 
   return (

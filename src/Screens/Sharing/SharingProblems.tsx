@@ -1,55 +1,42 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Banner} from '../../Components';
-import {
-  useAction,
-  useAppSelector,
-  useDependencies,
-  useTimeFormat,
-  useWorkspace,
-} from '../../hooks';
-import type {Interruption, SharingWarning} from '../../services/tracking/types';
+import {StyleSheet} from 'react-native';
+import {Banner, Button, Column} from '../../Components';
+import {SPACE} from '../../constant/tokens';
+import {useAction, useDependencies} from '../../hooks';
+import {useProblemTitle} from './useProblemTitle';
 import {useSharing} from './useSharing';
 
-/** What keeps dispatch from seeing the driver, with the way to the phone's settings. */
-export function WarningBanner({
-  warning,
-}: {
-  warning: SharingWarning;
-}): ReactElement {
+/** What keeps dispatch from seeing the driver, and what to do about it. */
+export function SharingProblems(): ReactElement | null {
   const {t} = useTranslation();
   const {permissions} = useDependencies().ports;
-  const format = useTimeFormat();
-  const lastFixAt = useSharing('lastFixAt');
-  const today = useAppSelector(state => state.day.today);
+  const warnings = useSharing('warnings');
+  const titleOf = useProblemTitle();
   const openSettings = useAction(
     permissions.openSettings,
     t('sharing.settingsFailed'),
   );
-  const text =
-    warning === 'stalled' && lastFixAt !== null
-      ? t('sharing.stalledSince', {time: format.recent(lastFixAt, today)})
-      : t(`sharing.warning.${warning}`);
+  if (warnings.length === 0) {
+    return null;
+  }
   return (
-    <Banner
-      text={text}
-      action={{label: t('common.openSettings'), onPress: openSettings.run}}
-    />
+    <Column gap="sm" style={styles.problems}>
+      {warnings.map(warning => (
+        <Banner
+          key={warning}
+          title={titleOf(warning)}
+          text={t(`sharing.warning.${warning}.help`)}
+        />
+      ))}
+      <Button
+        variant="tonal"
+        icon="settings"
+        label={t('common.openSettings')}
+        onPress={openSettings.run}
+      />
+    </Column>
   );
 }
 
-/** Why sharing ended without the driver turning it off. */
-export function InterruptionBanner({
-  interruption,
-}: {
-  interruption: Interruption;
-}): ReactElement {
-  const {t} = useTranslation();
-  const dismiss = useAction(useWorkspace().tracking.dismissInterruption);
-  return (
-    <Banner
-      text={t(`sharing.interruption.${interruption}`)}
-      action={{label: t('sharing.dismiss'), onPress: dismiss.run}}
-    />
-  );
-}
+const styles = StyleSheet.create({problems: {paddingBottom: SPACE.md}});

@@ -1,3 +1,4 @@
+import {shallowEqual} from 'react-redux';
 import {useAppSelector} from '../../hooks';
 import type {TrackingState} from '../../services/tracking/types';
 
@@ -5,5 +6,5 @@ import type {TrackingState} from '../../services/tracking/types';
 export function useSharing<Field extends keyof TrackingState>(
   field: Field,
 ): TrackingState[Field] {
-  return useAppSelector(state => state.tracking[field]);
+  return useAppSelector(state => state.tracking[field], shallowEqual);
 }

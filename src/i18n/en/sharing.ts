@@ -9,33 +9,45 @@ export const sharing = {
     sentSecondsAgo: 'On · last sent {{seconds}} s ago',
     sentAt: 'On · last sent {{time}}',
   },
-  stalledSince:
-    'No location since {{time}}. Move outdoors, or check that battery saving is off for Porchlight.',
   warning: {
-    services_off:
-      'Location services are off on this phone. Turn them on so that dispatch can see you.',
-    permission_missing:
-      'To share, allow location for Porchlight all the time (“Always”) in your phone’s settings. Then turn this on.',
-    stalled:
-      'No location yet. Move outdoors, or check that battery saving is off for Porchlight.',
-    foreground_only:
-      'Sharing only while the app is open. Allow location all the time to share in the background.',
-    approximate:
-      'Dispatch sees only your approximate area. Turn on precise location for Porchlight.',
+    services_off: {
+      title: 'Location services are off',
+      help: 'Turn on Location in your phone’s settings so that dispatch can see you.',
+    },
+    permission_missing: {
+      title: 'Allow location all the time',
+      help: 'In settings, set Porchlight’s location to “Always” or “Allow all the time”. Then turn this on.',
+    },
+    stalled: {
+      title: 'No location signal',
+      help: 'Move outdoors, or check that battery saving is off for Porchlight.',
+    },
+    foreground_only: {
+      title: 'Only while the app is open',
+      help: 'Allow location all the time to keep sharing while you navigate.',
+    },
+    approximate: {
+      title: 'Approximate location only',
+      help: 'Dispatch sees your area, not your street. Turn on precise location for Porchlight.',
+    },
   },
+  stalledSince: 'No location since {{time}}',
+  stopped: 'Location sharing stopped',
   interruption: {
     permission_revoked:
-      'Location sharing stopped because its permission was removed.',
+      'Its permission was removed. Turn it on again in Account.',
     other_phone:
-      'Location sharing stopped here because it was changed on another phone.',
-    session_ended: 'Location sharing stopped when your session ended.',
+      'It was changed on another phone. Turn it on again in Account.',
+    session_ended: 'Your session had ended. Turn it on again in Account.',
   },
   isOn: 'Sharing your location with dispatch',
+  isOnWithProblem: 'Location sharing is on',
+  details: 'Details',
   turnOff: 'Turn off',
   dismiss: 'Dismiss',
   turnedOff: 'Location sharing is off.',
   turnOffUnsaved:
-    'Sharing has stopped, but the phone could not save that. Free some storage before you close the app.',
+    'Sharing has stopped, but the phone could not save that. Free up some storage before you close the app.',
   settingsFailed: 'Settings would not open. Open them from your home screen.',
   consent: {
     title: 'Share your location with dispatch?',
@@ -45,7 +57,7 @@ export const sharing = {
     },
     who: {
       title: 'Who sees it',
-      body: 'Authorized dispatch staff at {{organization}}, to follow delivery progress.',
+      body: 'Authorized dispatch staff at {{organization}}, to follow delivery progress. Your trail is deleted after {{days}} days.',
     },
     when: {
       title: 'When',

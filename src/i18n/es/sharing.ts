@@ -7,33 +7,42 @@ export const sharing: typeof english = {
     asking: 'Esperando el permiso',
     permission_missing: 'Desactivado · falta el permiso',
     nothingSent: 'Activado · aún sin envíos',
-    sentJustNow: 'Activado · último envío: ahora',
-    sentSecondsAgo: 'Activado · último envío: hace {{seconds}} s',
+    sentJustNow: 'Activado · enviada ahora',
+    sentSecondsAgo: 'Activado · enviada hace {{seconds}} s',
     sentAt: 'Activado · último envío: {{time}}',
   },
-  stalledSince:
-    'Sin ubicación (la última: {{time}}). Salga al aire libre o desactive el ahorro de batería para Porchlight.',
   warning: {
-    services_off:
-      'La ubicación está desactivada en este teléfono. Actívela para que despacho pueda ver dónde está.',
-    permission_missing:
-      'Para compartir, permita la ubicación a Porchlight todo el tiempo (“Siempre”) en los ajustes del teléfono. Luego active esta opción.',
-    stalled:
-      'Aún no hay ubicación. Salga al aire libre o desactive el ahorro de batería para Porchlight.',
-    foreground_only:
-      'Solo se comparte con la app abierta. Permita la ubicación todo el tiempo para compartirla en segundo plano.',
-    approximate:
-      'Despacho solo ve su zona aproximada. Active la ubicación precisa para Porchlight.',
+    services_off: {
+      title: 'Ubicación del teléfono apagada',
+      help: 'Actívela en los ajustes del teléfono para que despacho pueda ver dónde está.',
+    },
+    permission_missing: {
+      title: 'Permita siempre la ubicación',
+      help: 'En los ajustes de Porchlight, elija “Siempre” o “Permitir todo el tiempo”. Luego active esta opción.',
+    },
+    stalled: {
+      title: 'Sin señal de ubicación',
+      help: 'Salga al aire libre o desactive el ahorro de batería para Porchlight.',
+    },
+    foreground_only: {
+      title: 'Solo con la app abierta',
+      help: 'Permita la ubicación todo el tiempo para seguir compartiéndola mientras navega.',
+    },
+    approximate: {
+      title: 'Solo ubicación aproximada',
+      help: 'Despacho ve su zona, no su calle. Active la ubicación precisa para Porchlight.',
+    },
   },
+  stalledSince: 'Sin ubicación (la última: {{time}})',
+  stopped: 'Ya no comparte su ubicación',
   interruption: {
-    permission_revoked:
-      'Se dejó de compartir la ubicación porque se quitó el permiso.',
-    other_phone:
-      'Se dejó de compartir la ubicación aquí porque se cambió en otro teléfono.',
-    session_ended:
-      'Se dejó de compartir la ubicación cuando terminó su sesión.',
+    permission_revoked: 'Se quitó el permiso. Vuelva a activarlo en Cuenta.',
+    other_phone: 'Se cambió en otro teléfono. Vuelva a activarlo en Cuenta.',
+    session_ended: 'Su sesión había terminado. Vuelva a activarlo en Cuenta.',
   },
   isOn: 'Compartiendo su ubicación con despacho',
+  isOnWithProblem: 'Compartir ubicación: activado',
+  details: 'Detalles',
   turnOff: 'Desactivar',
   dismiss: 'Cerrar',
   turnedOff: 'Ya no comparte su ubicación.',
@@ -49,11 +58,11 @@ export const sharing: typeof english = {
     },
     who: {
       title: 'Quién la ve',
-      body: 'El personal de despacho autorizado de {{organization}}, para seguir el avance de las entregas.',
+      body: 'El personal de despacho autorizado de {{organization}}, para seguir las entregas. Su recorrido se borra a los {{days}} días.',
     },
     when: {
       title: 'Cuándo',
-      body: 'Solo con la sesión iniciada y esta opción activada, incluso cuando la app está en segundo plano.',
+      body: 'Solo con la sesión iniciada y esta opción activada, incluso con la app en segundo plano.',
     },
     choice: {
       title: 'Usted decide',
