@@ -14,6 +14,7 @@ import type {Backend} from '../../src/services/ports/backend';
 import {HOST, PROJECT_ID, stackPorts} from '../stack/addresses';
 
 export interface EmulatorOptions {
+  projectId?: string;
   host?: string;
   ports?: Record<'auth' | 'firestore' | 'functions', number>;
   /** Where the tokens are kept. In memory by default. */
@@ -26,14 +27,12 @@ export interface EmulatedBackend extends Backend {
 
 /** The app's real backend on its own copy of the Firebase SDKs, pointed at the emulators. */
 export function createEmulatedBackend({
+  projectId = PROJECT_ID,
   host = HOST,
   ports = stackPorts,
   persistence = inMemoryPersistence,
 }: EmulatorOptions = {}): EmulatedBackend {
-  const app = initializeApp(
-    {projectId: PROJECT_ID, apiKey: 'emulator'},
-    newId(),
-  );
+  const app = initializeApp({projectId, apiKey: 'emulator'}, newId());
 
   const auth = initializeAuth(app, {persistence});
   connectAuthEmulator(auth, `http://${host}:${ports.auth}`, {
