@@ -4,6 +4,7 @@ import {
   initialWindowMetrics,
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
+import {enableScreens} from 'react-native-screens';
 import {Cover} from './Components';
 import {DependenciesContext, SessionContext} from './context/contexts';
 import type {Dependencies} from './context/dependencies';
@@ -15,6 +16,9 @@ import {RecoveryScreen} from './Screens/Recovery/RecoveryScreen';
 import type {Ports} from './services/ports';
 import {createSession} from './services/session/session';
 import type {Session} from './services/session/types';
+
+// The default on a phone. Without it, a browser leaves the hidden tabs focusable.
+enableScreens();
 
 const sessions = new WeakMap<Ports, Session>();
 

@@ -20,7 +20,10 @@ export function Column({
   ...rest
 }: Props): ReactElement {
   return (
-    <View {...rest} style={[{gap: SPACE[gap]}, grow && styles.grow, style]} />
+    <View
+      {...rest}
+      style={[gap !== 'none' && {gap: SPACE[gap]}, grow && styles.grow, style]}
+    />
   );
 }
 

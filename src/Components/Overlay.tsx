@@ -1,7 +1,8 @@
-import type {ReactElement, ReactNode} from 'react';
+import {useLayoutEffect, type ReactElement, type ReactNode} from 'react';
 import {KeyboardAvoidingView, Modal, StyleSheet, View} from 'react-native';
 import {useReducedMotion} from 'react-native-reanimated';
 import {themedStyles} from '../hooks';
+import {createSignal} from '../lib/signal';
 import {PrivacyCover} from './Cover';
 import {TapGuard} from './TapGuard';
 import {ModalToastHost} from './ToastHost';
@@ -14,6 +15,12 @@ interface Props {
   children: ReactNode;
 }
 
+export const overlaysClosed = createSignal(0);
+
+function countClosing(): void {
+  overlaysClosed.set(overlaysClosed.get() + 1);
+}
+
 /** The base of every modal. A modal has its own window, so it needs its own toasts and privacy cover. */
 export function Overlay({
   visible,
@@ -23,6 +30,7 @@ export function Overlay({
 }: Props): ReactElement | null {
   const styles = useStyles();
   const still = useReducedMotion();
+  useLayoutEffect(() => (visible ? countClosing : undefined), [visible]);
   if (!visible) {
     return null;
   }

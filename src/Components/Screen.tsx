@@ -1,5 +1,5 @@
 import {useIsFocused} from '@react-navigation/native';
-import type {ReactElement, ReactNode, Ref} from 'react';
+import type {ReactElement, ReactNode, RefObject} from 'react';
 import {
   KeyboardAvoidingView,
   View,
@@ -8,9 +8,10 @@ import {
 } from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {SIZE, SPACE} from '../constant/tokens';
-import {themedStyles} from '../hooks';
+import {themedStyles, useSignal} from '../hooks';
 import {Header, type HeaderProps} from './Header';
 import {Column} from './Layout';
+import {overlaysClosed} from './Overlay';
 import {ScrollArea} from './ScrollArea';
 import {TapGuard} from './TapGuard';
 
@@ -25,12 +26,12 @@ interface Props
   footerKey?: string;
   /** False for content that scrolls by itself, which then also gets no gutter. */
   scroll?: boolean;
-  scrollRef?: Ref<ScrollView>;
+  scrollRef?: RefObject<ScrollView | null>;
 }
 
-/** Every screen's main action is in the same place, so each arrival at a screen is guarded. */
+/** Every screen's main action is in the same place, so it is guarded after any screen or sheet leads to it. */
 function ArrivalGuard(): ReactElement {
-  return <TapGuard key={String(useIsFocused())} />;
+  return <TapGuard key={`${useIsFocused()} ${useSignal(overlaysClosed)}`} />;
 }
 
 export function Screen({
@@ -63,6 +64,7 @@ export function Screen({
       {scroll ? (
         <ScrollArea
           ref={scrollRef}
+          style={styles.body}
           scrollEnabled={scrollEnabled}
           refreshControl={refreshControl}
           contentContainerStyle={[
@@ -86,6 +88,8 @@ export function Screen({
 
 const useStyles = themedStyles(colors => ({
   screen: {flex: 1, backgroundColor: colors.background},
+  // It starts from no height, so that long content never squeezes the footer.
+  body: {flex: 1},
   content: {
     flexGrow: 1,
     gap: SPACE.md,
@@ -93,6 +97,7 @@ const useStyles = themedStyles(colors => ({
     paddingHorizontal: SPACE.lg,
   },
   footer: {
+    flexShrink: 1,
     gap: SPACE.sm,
     paddingTop: SPACE.md,
     paddingHorizontal: SPACE.lg,

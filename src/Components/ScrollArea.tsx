@@ -1,9 +1,63 @@
-import type {ReactElement, Ref} from 'react';
-import {ScrollView, type ScrollViewProps} from 'react-native';
+import {
+  useEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type RefObject,
+} from 'react';
+import {
+  Keyboard,
+  ScrollView,
+  TextInput,
+  type ScrollViewProps,
+} from 'react-native';
+import {SPACE} from '../constant/tokens';
 
-/** A scroll view for content that may hold fields and buttons. */
-export function ScrollArea(
-  props: ScrollViewProps & {ref?: Ref<ScrollView>},
-): ReactElement {
-  return <ScrollView keyboardShouldPersistTaps="handled" {...props} />;
+interface Props extends Omit<ScrollViewProps, 'onLayout' | 'onScroll'> {
+  ref?: RefObject<ScrollView | null>;
+  /** How much of what follows the field being typed in stays in view. */
+  clearance?: number;
+}
+
+/** A scroll view for fields and buttons. When the keyboard shortens it, the field being typed in stays in view. */
+export function ScrollArea({
+  ref,
+  clearance = SPACE.xxl,
+  ...rest
+}: Props): ReactElement {
+  const own = useRef<ScrollView>(null);
+  const scroll = ref ?? own;
+  const offset = useRef(0);
+  const [height, setHeight] = useState(0);
+
+  useEffect(() => {
+    function reveal(): void {
+      const field = TextInput.State.currentlyFocusedInput();
+      const view = scroll.current;
+      view?.getNativeScrollRef()?.measureInWindow((_left, top) =>
+        field?.measureInWindow((_x, y, _width, fieldHeight) => {
+          const hidden = y + fieldHeight + clearance - (top + height);
+          if (hidden > 0) {
+            view.scrollTo({y: offset.current + hidden, animated: false});
+          }
+        }),
+      );
+    }
+    // iOS makes room before the keyboard has shown, and Android after.
+    if (Keyboard.isVisible()) {
+      reveal();
+    }
+    const shown = Keyboard.addListener('keyboardDidShow', reveal);
+    return () => shown.remove();
+  }, [scroll, height, clearance]);
+
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      {...rest}
+      ref={scroll}
+      onLayout={event => setHeight(event.nativeEvent.layout.height)}
+      onScroll={event => (offset.current = event.nativeEvent.contentOffset.y)}
+    />
+  );
 }

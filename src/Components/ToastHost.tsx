@@ -6,8 +6,9 @@ import Toast, {
   type ToastConfig,
   type ToastProps,
 } from 'react-native-toast-message';
-import {TONES} from '../constant/palette';
+import {THEMES, TONES} from '../constant/palette';
 import {RADIUS, SIZE, SPACE} from '../constant/tokens';
+import {PaletteContext} from '../context/contexts';
 import {SECOND} from '../domain/time';
 import {usePalette} from '../hooks';
 import {repeatToast, type ToastTone} from '../hooks/toast';
@@ -16,20 +17,18 @@ import {Icon} from './Icon';
 import {Row} from './Layout';
 import {Text} from './Text';
 
+/** In the opposite theme's colours, so that it stands out from any banner beneath it. */
 function Pill({tone, text}: {tone: ToastTone; text?: string}): ReactElement {
-  const {colors} = usePalette();
-  const {ink, fill} = TONES[tone];
+  const opposite = usePalette().dark ? THEMES.light : THEMES.dark;
   return (
-    <Row
-      style={[
-        styles.pill,
-        {backgroundColor: colors[fill], borderColor: colors[ink]},
-      ]}>
-      <Icon name={TONE_ICONS[tone]} color={ink} />
-      <Text role="alert" variant="strong" color={ink} style={styles.text}>
-        {text}
-      </Text>
-    </Row>
+    <PaletteContext value={opposite}>
+      <Row style={[styles.pill, {backgroundColor: opposite.colors.card}]}>
+        <Icon name={TONE_ICONS[tone]} color={TONES[tone].ink} />
+        <Text role="alert" variant="strong" style={styles.text}>
+          {text}
+        </Text>
+      </Row>
+    </PaletteContext>
   );
 }
 
@@ -87,7 +86,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.lg,
     paddingVertical: SPACE.md,
     borderRadius: RADIUS.sheet,
-    borderWidth: SIZE.line,
   },
   text: {flexShrink: 1},
 });

@@ -5,6 +5,7 @@ export {Card, CardList, Divider} from './Card';
 export {Checkbox} from './Checkbox';
 export {ChoiceChip, ChoiceChips} from './ChoiceChip';
 export {Cover, PrivacyCover} from './Cover';
+export {DateTile} from './DateTile';
 export {Dialog} from './Dialog';
 export {Disc, IconDisc} from './Disc';
 export {EmptyState} from './EmptyState';

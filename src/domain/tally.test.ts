@@ -11,7 +11,7 @@ test('failed and cancelled stops are behind the driver, but not completed', () =
     failed: 1,
     cancelled: 1,
     toGo: 1,
-    share: 0.75,
+    share: 2 / 3,
   });
   expect(tally([]).share).toBe(0);
 });

@@ -6,7 +6,7 @@ export interface Tally {
   failed: number;
   cancelled: number;
   toGo: number;
-  /** How much needs no more work, from 0 to 1. */
+  /** How much of the work is done, from 0 to 1. A cancelled stop is not work. */
   share: number;
 }
 
@@ -14,13 +14,14 @@ export function tally(stops: readonly Pick<Stop, 'status'>[]): Tally {
   const count = (status: StopStatus): number =>
     stops.filter(stop => stop.status === status).length;
   const closed = stops.filter(isClosed).length;
+  const cancelled = count('cancelled');
   return {
     total: stops.length,
     completed: count('completed'),
     failed: count('failed'),
-    cancelled: count('cancelled'),
+    cancelled,
     toGo: stops.length - closed,
-    share: closed / Math.max(stops.length, 1),
+    share: (closed - cancelled) / Math.max(stops.length - cancelled, 1),
   };
 }
 

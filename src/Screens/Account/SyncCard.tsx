@@ -75,7 +75,7 @@ export function SyncCard(): ReactElement {
         icon={online ? 'sync' : 'cloud-offline'}
         tone={online ? 'info' : 'warning'}
         title={t('account.sync.pending', {count: pending})}
-        detail={facts.filter(Boolean).join(' ')}
+        detail={facts.filter(Boolean).join('\n')}
         trailing={
           <Button
             variant="tonal"

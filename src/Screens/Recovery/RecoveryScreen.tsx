@@ -1,17 +1,23 @@
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Banner, Button, EmptyState, Screen} from '../../Components';
+import {Banner, Button, EmptyState, FieldError, Screen} from '../../Components';
 import {useAction, useAnnouncement} from '../../hooks';
+import {EraseButton} from './EraseButton';
 
 interface Props {
   cause: 'render' | 'storage';
+  /** If it works, this screen goes away. */
   onRetry(): Promise<void> | void;
 }
 
-/** It offers no reset: whatever went wrong, the database may hold signed proof. */
 export function RecoveryScreen({cause, onRetry}: Props): ReactElement {
   const {t} = useTranslation();
-  const retry = useAction(async () => onRetry());
+  const [retried, setRetried] = useState(false);
+  const retry = useAction(async () => {
+    setRetried(false);
+    await onRetry();
+    setRetried(true);
+  });
   const title = t(`account.recovery.${cause}.title`);
   useAnnouncement(title);
   return (
@@ -31,6 +37,12 @@ export function RecoveryScreen({cause, onRetry}: Props): ReactElement {
           busy={retry.busy}
           onPress={retry.run}
         />
+        {retried && cause === 'storage' && (
+          <>
+            <FieldError message={t('account.recovery.stillShut')} />
+            <EraseButton />
+          </>
+        )}
       </EmptyState>
     </Screen>
   );

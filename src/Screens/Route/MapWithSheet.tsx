@@ -25,9 +25,12 @@ export function MapWithSheet({
 }: StopMapProps & {list: StopList}): ReactElement {
   const [height, setHeight] = useState(0);
   const [raised, setRaised] = useState(false);
+  const lowered = (height * LOWERED_PERCENT) / 100;
+  // A lowered sheet hangs below the screen, and a screen reader scrolls it without raising it.
+  const overhang = {height: raised ? 0 : height - lowered};
   return (
     <Column grow onLayout={event => setHeight(event.nativeEvent.layout.height)}>
-      <StopMap {...map} bottomInset={(height * LOWERED_PERCENT) / 100} />
+      <StopMap {...map} bottomInset={lowered} />
       <RaisedContext value={raised}>
         <BottomSheet
           snapPoints={SNAP_POINTS}
@@ -40,7 +43,10 @@ export function MapWithSheet({
           backgroundComponent={Backing}
           handleComponent={Grip}
           onChange={index => setRaised(index > 0)}>
-          <BottomSheetFlatList {...list} />
+          <BottomSheetFlatList
+            {...list}
+            ListFooterComponent={<View style={overhang} />}
+          />
         </BottomSheet>
       </RaisedContext>
     </Column>

@@ -4,7 +4,7 @@ import {Button} from '../../Components';
 import type {Route} from '../../domain/route';
 import type {Stop} from '../../domain/stop';
 import {useWorkspace} from '../../hooks';
-import {GoToStopButton} from '../Stop/GoToStopButton';
+import {OnwardButton} from '../Stop/OnwardButton';
 import {useStatusChange} from '../Stop/useStatusChange';
 
 export function RouteAction({
@@ -12,7 +12,7 @@ export function RouteAction({
   next,
 }: {
   route: Route;
-  next: Stop;
+  next?: Stop;
 }): ReactElement {
   const {t} = useTranslation();
   const {day} = useWorkspace();
@@ -23,6 +23,6 @@ export function RouteAction({
   return route.status === 'assigned' ? (
     <Button icon="play" label={t('day.route.start')} onPress={start.run} />
   ) : (
-    <GoToStopButton stop={next} />
+    <OnwardButton next={next} />
   );
 }

@@ -1,17 +1,17 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList} from 'react-native';
-import {EmptyState, IconButton, Screen} from '../../Components';
+import {EmptyState, Screen} from '../../Components';
 import {stopInHand, tally} from '../../domain/tally';
 import {useAppSelector, useDependencies, useTimeFormat} from '../../hooks';
 import type {ScreenProps} from '../../Navigations/params';
 import {selectRoute, selectRouteStops} from '../../redux/selectors';
 import {MapWithSheet} from './MapWithSheet';
 import {RouteAction} from './RouteAction';
+import {ThreadButton} from './ThreadButton';
 import {useStopList} from './useStopList';
 
 export function RouteScreen({
-  navigation,
   route: {params},
 }: ScreenProps<'Route'>): ReactElement {
   const {t} = useTranslation();
@@ -35,7 +35,6 @@ export function RouteScreen({
     );
   }
   const {completed, total} = tally(stops);
-  const next = stopInHand(stops);
   return (
     <Screen
       back
@@ -46,15 +45,9 @@ export function RouteScreen({
         completed,
         total,
       })}
-      action={
-        <IconButton
-          icon="chatbubble-outline"
-          label={t('day.route.message')}
-          onPress={() => navigation.navigate('Thread', {threadId: route.id})}
-        />
-      }
+      action={<ThreadButton threadId={route.id} />}
       footerKey={route.status}
-      footer={next && <RouteAction route={route} next={next} />}>
+      footer={<RouteAction route={route} next={stopInHand(stops)} />}>
       {RouteMap ? (
         <MapWithSheet RouteMap={RouteMap} stops={stops} list={list} />
       ) : (

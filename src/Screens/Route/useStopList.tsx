@@ -2,7 +2,6 @@ import type {ReactElement} from 'react';
 import type {FlatListProps} from 'react-native';
 import {Column, Divider, OfflineBanner} from '../../Components';
 import {SPACE} from '../../constant/tokens';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {usePalette} from '../../hooks';
 import {ChangesNotice} from '../Today/ChangesNotice';
 import {StopRow} from './StopRow';
@@ -22,20 +21,15 @@ const ROWS = {
   renderItem: ({item}) => <StopRow stopId={item} />,
   ItemSeparatorComponent: Divider,
   ListHeaderComponent: Notices,
+  contentContainerStyle: {paddingHorizontal: SPACE.lg},
   windowSize: 7,
 } satisfies Partial<FlatListProps<string>>;
 
 export type StopList = typeof ROWS &
-  Pick<FlatListProps<string>, 'data' | 'style' | 'contentContainerStyle'>;
+  Pick<FlatListProps<string>, 'data' | 'style'>;
 
 /** A route's stops, as the props of a list in a sheet or on its own. */
 export function useStopList(stopIds: string[]): StopList {
   const {colors} = usePalette();
-  const {bottom} = useSafeAreaInsets();
-  return {
-    ...ROWS,
-    data: stopIds,
-    style: {backgroundColor: colors.card},
-    contentContainerStyle: {paddingHorizontal: SPACE.lg, paddingBottom: bottom},
-  };
+  return {...ROWS, data: stopIds, style: {backgroundColor: colors.card}};
 }

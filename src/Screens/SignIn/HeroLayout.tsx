@@ -1,15 +1,9 @@
-import {useRef, type ReactElement, type ReactNode} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {
-  Keyboard,
-  KeyboardAvoidingView,
-  StatusBar,
-  View,
-  type ScrollView,
-} from 'react-native';
+import {KeyboardAvoidingView, StatusBar, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Mark, ScrollArea, Text} from '../../Components';
-import {LARGEST_SCALE, RADIUS, SPACE} from '../../constant/tokens';
+import {LARGEST_SCALE, RADIUS, SIZE, SPACE} from '../../constant/tokens';
 import {themedStyles} from '../../hooks';
 
 interface Props {
@@ -22,15 +16,14 @@ export function HeroLayout({title, children}: Props): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
   const {top, bottom} = useSafeAreaInsets();
-  const scroll = useRef<ScrollView>(null);
   return (
     <KeyboardAvoidingView
       behavior="padding"
       style={[styles.screen, {paddingTop: top}]}>
+      <StatusBar barStyle="light-content" />
       <ScrollArea
-        ref={scroll}
         bounces={false}
-        onLayout={() => Keyboard.isVisible() && scroll.current?.scrollToEnd()}
+        clearance={2 * SIZE.mainAction}
         contentContainerStyle={styles.content}>
         <View style={styles.hero}>
           <Mark />

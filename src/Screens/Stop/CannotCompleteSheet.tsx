@@ -1,5 +1,6 @@
-import {useState, type ReactElement} from 'react';
+import {useRef, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {TextInput} from 'react-native';
 import {
   Button,
   FieldError,
@@ -25,8 +26,24 @@ export function CannotCompleteSheet({stopId, onClose}: Props): ReactElement {
   const [typed, setTyped] = useTypedText(`failure:${stopId}`);
   const [tried, setTried] = useState(false);
   const note = typed ?? '';
-  const unexplained = reason === 'other' && note.trim() === '';
-  const excess = tooLong(t, note);
+  const field = useRef<TextInput>(null);
+
+  function problem(): string | null {
+    if (reason === null) {
+      return t('stop.fail.chooseReason');
+    }
+    return reason === 'other' && !note.trim()
+      ? t('stop.fail.explain')
+      : tooLong(t, note);
+  }
+
+  function choose(chosen: FailReason): void {
+    setReason(chosen);
+    setTried(false);
+    if (chosen === 'other') {
+      field.current?.focus();
+    }
+  }
 
   const fail = useStatusChange(async (chosen: FailReason) => {
     await day.fail(stopId, chosen, note.trim());
@@ -36,7 +53,7 @@ export function CannotCompleteSheet({stopId, onClose}: Props): ReactElement {
 
   function confirm(): void {
     setTried(true);
-    if (reason && !unexplained && !excess) {
+    if (reason && !problem()) {
       fail.run(reason);
     }
   }
@@ -48,9 +65,7 @@ export function CannotCompleteSheet({stopId, onClose}: Props): ReactElement {
       onClose={onClose}
       footer={
         <>
-          <FieldError
-            message={tried && !reason ? t('stop.fail.chooseReason') : null}
-          />
+          <FieldError message={tried ? problem() : null} />
           <Button label={t('stop.fail.confirm')} onPress={confirm} />
         </>
       }>
@@ -62,9 +77,10 @@ export function CannotCompleteSheet({stopId, onClose}: Props): ReactElement {
           label: t(`stop.fail.reasons.${value}`),
         }))}
         selected={reason}
-        onSelect={setReason}
+        onSelect={choose}
       />
       <TextField
+        ref={field}
         multiline
         label={t(
           reason === 'other'
@@ -73,7 +89,6 @@ export function CannotCompleteSheet({stopId, onClose}: Props): ReactElement {
         )}
         value={note}
         onChangeText={setTyped}
-        error={tried && unexplained ? t('stop.fail.explain') : excess}
       />
     </Sheet>
   );

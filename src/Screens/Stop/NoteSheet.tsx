@@ -1,6 +1,6 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, Sheet, TextField} from '../../Components';
+import {Button, Row, Sheet, TextField} from '../../Components';
 import {useAction, useWorkspace} from '../../hooks';
 import {newId} from '../../lib/newId';
 import {tooLong} from './tooLong';
@@ -46,14 +46,15 @@ export function NoteSheet({
       title={t(noteId ? 'stop.notes.edit' : 'stop.notes.add')}
       onClose={onClose}
       footer={
-        <>
-          <Button label={t('common.save')} onPress={save.run} />
+        <Row wrap>
           <Button
-            variant="plain"
+            grow
+            variant="tonal"
             label={t(draft.unsaved ? 'stop.notes.discard' : 'common.cancel')}
             onPress={finish}
           />
-        </>
+          <Button grow label={t('common.save')} onPress={save.run} />
+        </Row>
       }>
       <TextField
         multiline

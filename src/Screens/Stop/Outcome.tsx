@@ -12,7 +12,9 @@ export function Outcome({stop}: {stop: Stop}): ReactElement | null {
         <Banner
           tone="danger"
           announce={false}
-          title={t(`stop.fail.reasons.${stop.failReason ?? 'other'}`)}
+          title={t('stop.fail.because', {
+            reason: t(`stop.fail.reasons.${stop.failReason ?? 'other'}`),
+          })}
           text={stop.failNote ?? t('stop.fail.final')}
         />
       );

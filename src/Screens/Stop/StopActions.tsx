@@ -8,7 +8,7 @@ import {useAppSelector, useWorkspace} from '../../hooks';
 import type {ScreenProps} from '../../Navigations/params';
 import {selectRouteStops} from '../../redux/selectors';
 import {CannotCompleteSheet} from './CannotCompleteSheet';
-import {GoToStopButton} from './GoToStopButton';
+import {OnwardButton} from './OnwardButton';
 import {useStatusChange} from './useStatusChange';
 
 type Navigation = ScreenProps<'Stop'>['navigation'];
@@ -71,16 +71,8 @@ function AtTheDoor({stop}: {stop: Stop}): ReactElement {
 }
 
 function MovingOn({stop}: {stop: Stop}): ReactElement {
-  const {t} = useTranslation();
-  const navigation = useNavigation<Navigation>();
-  const next = useAppSelector(state =>
-    stopInHand(selectRouteStops(state, stop.routeId)),
-  );
-  return next ? (
-    <GoToStopButton stop={next} />
-  ) : (
-    <Button label={t('stop.backToToday')} onPress={navigation.popToTop} />
-  );
+  const stops = useAppSelector(state => selectRouteStops(state, stop.routeId));
+  return <OnwardButton next={stopInHand(stops)} />;
 }
 
 export function StopActions({stop}: {stop: Stop}): ReactElement {

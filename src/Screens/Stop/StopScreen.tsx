@@ -1,12 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {
-  Banner,
-  Button,
-  EmptyState,
-  OfflineBanner,
-  Screen,
-} from '../../Components';
+import {Banner, EmptyState, OfflineBanner, Screen} from '../../Components';
 import {isClosed, type Stop} from '../../domain/stop';
 import {useAppSelector, useTimeFormat} from '../../hooks';
 import type {ScreenProps} from '../../Navigations/params';
@@ -15,6 +9,7 @@ import {ProofCard} from '../Proof/ProofCard';
 import {SignedDraftsNotice} from '../Proof/SignedDraftsNotice';
 import {Equipment} from './Equipment';
 import {Notes} from './Notes';
+import {OnwardButton} from './OnwardButton';
 import {Outcome} from './Outcome';
 import {RecipientCard} from './RecipientCard';
 import {StopActions} from './StopActions';
@@ -57,7 +52,6 @@ function StopDetail({stop}: {stop: Stop}): ReactElement {
 }
 
 export function StopScreen({
-  navigation,
   route: {params},
 }: ScreenProps<'Stop'>): ReactElement {
   const {t} = useTranslation();
@@ -65,11 +59,7 @@ export function StopScreen({
   return stop ? (
     <StopDetail key={stop.id} stop={stop} />
   ) : (
-    <Screen
-      back
-      footer={
-        <Button label={t('stop.backToToday')} onPress={navigation.popToTop} />
-      }>
+    <Screen back footer={<OnwardButton />}>
       <SignedDraftsNotice />
       <EmptyState
         icon="swap-horizontal"

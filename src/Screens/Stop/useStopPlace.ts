@@ -9,5 +9,5 @@ export function useStopPlace({id, routeId, sequence}: Stop): string {
   const stopIds = useAppSelector(state => selectRoute(state, routeId)?.stopIds);
   return stopIds?.[sequence - 1] === id
     ? t('stop.place', {sequence, total: stopIds.length})
-    : String(sequence);
+    : t('stop.number', {sequence});
 }

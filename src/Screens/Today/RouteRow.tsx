@@ -1,11 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import {shallowEqual} from 'react-redux';
 import {
   Card,
   Column,
+  DateTile,
   ProgressBar,
   Row,
   Split,
@@ -14,10 +14,9 @@ import {
   Touchable,
 } from '../../Components';
 import type {Tone} from '../../constant/palette';
-import {LARGEST_SCALE, RADIUS, SIZE, SPACE} from '../../constant/tokens';
 import type {Route, RouteStatus} from '../../domain/route';
 import {tally} from '../../domain/tally';
-import {themedStyles, useAppSelector, useTimeFormat} from '../../hooks';
+import {useAppSelector} from '../../hooks';
 import {selectRouteStops} from '../../redux/selectors';
 
 const STATUS_TONES: Record<RouteStatus, Tone> = {
@@ -26,20 +25,6 @@ const STATUS_TONES: Record<RouteStatus, Tone> = {
   completed: 'success',
   cancelled: 'warning',
 };
-
-function DateTile({date}: {date: string}): ReactElement {
-  const {day, month} = useTimeFormat().tile(date);
-  return (
-    <View style={useStyles().tile}>
-      <Text variant="heading" maxFontSizeMultiplier={LARGEST_SCALE}>
-        {day}
-      </Text>
-      <Text variant="label" color="link" maxFontSizeMultiplier={LARGEST_SCALE}>
-        {month}
-      </Text>
-    </View>
-  );
-}
 
 function RouteRowView({route}: {route: Route}): ReactElement {
   const {t} = useTranslation();
@@ -51,9 +36,11 @@ function RouteRowView({route}: {route: Route}): ReactElement {
   const counts = [
     t('day.count.stops', {count: total}),
     t('day.count.completed', {count: completed}),
+  ];
+  const setbacks = [
     failed > 0 && t('day.count.failed', {count: failed}),
     cancelled > 0 && t('day.count.cancelled', {count: cancelled}),
-  ];
+  ].filter(Boolean);
   return (
     <Touchable
       role="button"
@@ -71,8 +58,13 @@ function RouteRowView({route}: {route: Route}): ReactElement {
               }>
               <Text variant="strong">{route.name}</Text>
               <Text variant="detail" color="muted">
-                {counts.filter(Boolean).join(' · ')}
+                {counts.join(' · ')}
               </Text>
+              {setbacks.length > 0 && (
+                <Text variant="detail" color="muted">
+                  {setbacks.join(' · ')}
+                </Text>
+              )}
             </Split>
           </Column>
         </Row>
@@ -83,13 +75,3 @@ function RouteRowView({route}: {route: Route}): ReactElement {
 }
 
 export const RouteRow = memo(RouteRowView);
-
-const useStyles = themedStyles(colors => ({
-  tile: {
-    minWidth: SIZE.field,
-    alignItems: 'center',
-    padding: SPACE.xs,
-    borderRadius: RADIUS.control,
-    backgroundColor: colors.fill,
-  },
-}));

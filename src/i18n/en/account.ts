@@ -76,5 +76,12 @@ export const account = {
     },
     kept: 'Your unsent work is still on this phone. Do not uninstall the app or clear its data.',
     retry: 'Try again',
+    stillShut: 'The data still will not open.',
+    erase: {
+      action: 'Start over',
+      title: 'Erase Porchlight’s data?',
+      help: 'Any signature, photo or note that was not sent will be lost for good. Ask your dispatch office first.',
+      keep: 'Keep the data',
+    },
   },
 };

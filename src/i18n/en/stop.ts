@@ -1,6 +1,7 @@
 export const stop = {
   title: 'Stop {{place}}',
   place: '{{sequence}} of {{total}}',
+  number: '#{{sequence}}',
   status: {
     pending: 'Pending',
     en_route: 'En route',
@@ -37,6 +38,7 @@ export const stop = {
     title: 'Cannot complete',
     final: 'Only dispatch can reopen a failed stop.',
     reason: 'Reason',
+    because: 'Reason: {{reason}}',
     reasons: {
       not_home: 'Not home',
       refused: 'Refused',
@@ -58,7 +60,7 @@ export const stop = {
     edit: 'Edit note',
     label: 'Note',
     blank: 'Write something first.',
-    discard: 'Discard changes',
+    discard: 'Discard',
     unsent: 'Waiting to sync',
     unsaved: 'Edit not saved yet',
     delete: {

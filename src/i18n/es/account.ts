@@ -78,5 +78,12 @@ export const account: typeof english = {
     },
     kept: 'Su trabajo sin enviar sigue en este teléfono. No desinstale la app ni borre sus datos.',
     retry: 'Intentar de nuevo',
+    stillShut: 'Los datos siguen sin abrirse.',
+    erase: {
+      action: 'Empezar de cero',
+      title: '¿Borrar los datos de Porchlight?',
+      help: 'Toda firma, foto o nota sin enviar se perderá para siempre. Consulte primero con su oficina de despacho.',
+      keep: 'Conservar los datos',
+    },
   },
 };

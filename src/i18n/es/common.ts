@@ -34,7 +34,7 @@ export const common: typeof english = {
   },
   offline: {
     title: 'Sin conexión.',
-    lastSynced: 'Última sincronización: {{time}}.',
+    lastSynced: 'Sincronizado: {{time}}.',
     waiting_one: '{{count}} cambio en espera.',
     waiting_other: '{{count}} cambios en espera.',
   },

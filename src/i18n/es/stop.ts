@@ -3,6 +3,7 @@ import type {stop as english} from '../en/stop';
 export const stop: typeof english = {
   title: 'Parada {{place}}',
   place: '{{sequence}} de {{total}}',
+  number: 'n.º {{sequence}}',
   status: {
     pending: 'Pendiente',
     en_route: 'En camino',
@@ -39,6 +40,7 @@ export const stop: typeof english = {
     title: 'No se puede completar',
     final: 'Solo despacho puede reabrir una parada fallida.',
     reason: 'Motivo',
+    because: 'Motivo: {{reason}}',
     reasons: {
       not_home: 'No hay nadie en casa',
       refused: 'Lo rechazaron',
@@ -60,7 +62,7 @@ export const stop: typeof english = {
     edit: 'Editar nota',
     label: 'Nota',
     blank: 'Primero escriba algo.',
-    discard: 'Descartar cambios',
+    discard: 'Descartar',
     unsent: 'Por sincronizar',
     unsaved: 'Cambio sin guardar',
     delete: {
