@@ -1,7 +1,9 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {Banner, Card, Screen, StatusChip, TextField} from '../../Components';
 import type {Standing} from '../../domain/draft/draft';
+import {isNothingDone} from '../../domain/draft/items';
 import {FormFooter, type SubmitProps} from './FormFooter';
 import {InstructionRow} from './InstructionRow';
 import {ItemList} from './ItemList';
@@ -40,18 +42,25 @@ export function CompletionForm({
         )
       }
       scrollRef={problems.scrollRef}
+      footerKey={String(isNothingDone(draft))}
       footer={<FormFooter {...form} problems={problems} />}>
       {standing === 'withdrawn' && <WithdrawnNotice stopId={stop.id} />}
       {standing === 'edited' && (
         <Banner announce text={t('proof.form.edited')} />
       )}
-      <ItemList {...section} />
+      <View ref={problems.place('items')}>
+        <ItemList {...section} />
+      </View>
       {checklist.length > 0 && <InstructionRow draft={draft} />}
-      <Card onLayout={problems.place('signer')}>
-        <SignerFields {...section} />
-        <SignatureField {...section} />
-      </Card>
-      <PhotoStrip {...section} importing={importing} />
+      <View ref={problems.place('signer')}>
+        <Card>
+          <SignerFields {...section} />
+          <SignatureField {...section} />
+        </Card>
+      </View>
+      <View ref={problems.place('attachments')}>
+        <PhotoStrip {...section} importing={importing} />
+      </View>
       <TextField
         multiline
         hideLabel

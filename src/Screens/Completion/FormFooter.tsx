@@ -28,6 +28,11 @@ export function FormFooter({
   const edit = useEdit(draft);
   const restore = useAction(useWorkspace().proof.restoreSignature);
   const {id: stopId, taskType} = draft.visit.stop;
+  // The photos are last on the form, and out of sight while anything else is missing.
+  const toFix = [
+    problems.count > 1 && t('proof.form.toFix', {problems: problems.count}),
+    problems.message('photo'),
+  ];
   return (
     <>
       {unsaved && (
@@ -64,11 +69,7 @@ export function FormFooter({
         </>
       ) : (
         <>
-          {problems.count > 0 && (
-            <FieldError
-              message={t('proof.form.toFix', {count: problems.count})}
-            />
-          )}
+          <FieldError message={toFix.filter(Boolean).join(' ')} />
           <Button
             label={t('proof.form.submit')}
             busy={submitting}

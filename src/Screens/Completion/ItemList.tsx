@@ -11,7 +11,7 @@ export function ItemList({draft, problems}: SectionProps): ReactElement {
   const {t} = useTranslation();
   const edit = useEdit(draft);
   return (
-    <Column onLayout={problems.place('items')}>
+    <Column>
       {!draft.signature && (
         <SectionTitle
           title={t('proof.items.title')}

@@ -4,7 +4,6 @@ import {ActivityIndicator} from 'react-native';
 import {
   Banner,
   Column,
-  FieldError,
   Icon,
   Row,
   SectionTitle,
@@ -63,22 +62,22 @@ export function PhotoStrip({
     setSetback(null);
     await proof.removePhoto(stopId, photoId);
   });
+  const lacking = problems.has('photo');
   const tally = t(
     photoRequired ? 'proof.photos.countRequired' : 'proof.photos.count',
     {taken: draft.photos.length, most: LIMITS.photos},
   );
 
   return (
-    <Column gap="sm" onLayout={problems.place('attachments')}>
+    <Column gap="sm">
       <SectionTitle
         title={t('proof.photos.title')}
         trailing={
-          <Text variant="detail" color="muted">
+          <Text variant="detail" color={lacking ? 'danger' : 'muted'}>
             {tally}
           </Text>
         }
       />
-      <FieldError message={problems.message('photo')} />
       {setback && <SetbackNotice {...setback} />}
       <Row wrap gap="md">
         {photoOrigin.options.map(origin => (
@@ -86,7 +85,7 @@ export function PhotoStrip({
             key={origin}
             role="button"
             onPress={() => add.run(origin)}
-            style={[styles.tile, styles.source]}>
+            style={[styles.tile, styles.source, lacking && styles.invalid]}>
             <Icon name={ICONS[origin]} size="lg" color="info" />
             <Text variant="label" color="info">
               {t(`proof.photos.${origin}`)}

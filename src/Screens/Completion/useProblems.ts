@@ -1,6 +1,6 @@
-import {useRef, useState, type RefObject} from 'react';
+import {useRef, useState, type RefCallback, type RefObject} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard, type ScrollView, type ViewProps} from 'react-native';
+import {Keyboard, type ScrollView, type View} from 'react-native';
 import {
   findProblems,
   findSigningProblems,
@@ -25,8 +25,8 @@ export interface Problems {
   /** If the step is blocked, shows why and scrolls there. */
   allow(step: Step): boolean;
   scrollRef: RefObject<ScrollView | null>;
-  /** The `onLayout` of a section, which must be a direct child of the scroll view. */
-  place(section: FormSection): ViewProps['onLayout'];
+  /** The `ref` of a section, which must be a direct child of the scroll view. */
+  place(section: FormSection): RefCallback<View>;
 }
 
 export interface SectionProps {
@@ -39,7 +39,7 @@ export function useProblems(draft: Draft): Problems {
   const {haptics} = useDependencies().ports;
   const [blocked, setBlocked] = useState<Step | null>(null);
   const scrollRef = useRef<ScrollView>(null);
-  const tops = useRef<Partial<Record<FormSection, number>>>({});
+  const sections = useRef<Partial<Record<FormSection, View | null>>>({});
   const shown = blocked ? CHECKS[blocked](draft) : [];
   const has: Problems['has'] = (code, itemId) =>
     shown.some(
@@ -57,13 +57,15 @@ export function useProblems(draft: Draft): Problems {
       setBlocked(first ? step : null);
       if (first) {
         haptics.play('warning');
-        scrollRef.current?.scrollTo({y: tops.current[first.section]});
+        sections.current[first.section]?.measure((_, y) =>
+          scrollRef.current?.scrollTo({y}),
+        );
       }
       return !first;
     },
     scrollRef,
-    place: section => event => {
-      tops.current[section] = event.nativeEvent.layout.y;
+    place: section => view => {
+      sections.current[section] = view;
     },
   };
 }

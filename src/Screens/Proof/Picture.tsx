@@ -45,7 +45,7 @@ export function Picture({file, kind, label, style}: Props): ReactElement {
       {uri ? (
         <Image
           accessible
-          alt={label}
+          aria-label={label}
           source={{uri}}
           resizeMode="contain"
           style={styles.fill}

@@ -1,4 +1,4 @@
-import {RADIUS, SPACE} from '../../constant/tokens';
+import {RADIUS, SIZE, SPACE} from '../../constant/tokens';
 import {themedStyles} from '../../hooks';
 
 const SIDE = 80;
@@ -16,4 +16,5 @@ export const useTileStyles = themedStyles(colors => ({
     backgroundColor: colors.divider,
   },
   source: {backgroundColor: colors.infoFill},
+  invalid: {borderWidth: SIZE.line, borderColor: colors.danger},
 }));

@@ -6,8 +6,7 @@ export const proof = {
     note: 'Note (optional)',
     submit: 'Submit',
     submitted: 'Proof saved',
-    toFix_one: '{{count}} thing to finish above.',
-    toFix_other: '{{count}} things to finish above.',
+    toFix: '{{problems}} things to finish.',
     closed: 'This stop is no longer open',
     closedHelp: 'Check your route, or ask dispatch what to do.',
     edited:

@@ -8,8 +8,7 @@ export const proof: typeof english = {
     note: 'Nota (opcional)',
     submit: 'Enviar',
     submitted: 'Comprobante guardado',
-    toFix_one: 'Falta {{count}} cosa por completar arriba.',
-    toFix_other: 'Faltan {{count}} cosas por completar arriba.',
+    toFix: 'Faltan {{problems}} cosas.',
     closed: 'Esta parada ya no está abierta',
     closedHelp: 'Revise su ruta o pregunte a despacho qué hacer.',
     edited:

@@ -2,9 +2,7 @@ import {expect, type Locator, type Page} from '@playwright/test';
 import type {Driver} from '../../../src/domain/people';
 import type {Office} from '../office';
 import {createBrowserPhone} from './phone';
-
-export const button = (within: Page | Locator, name: string | RegExp) =>
-  within.getByRole('button', {name, exact: true});
+import {button} from './screens';
 
 export const choice = (within: Page | Locator, name: string) =>
   within.getByRole('radio', {name, exact: true});
