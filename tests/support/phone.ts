@@ -11,7 +11,7 @@ import {createDevice} from '../../dev/standIns/device';
 import {createScriptedPhotos} from '../../dev/standIns/node/photoSource';
 import {createNodeSqlDriver} from '../../dev/standIns/node/sqlDriver';
 import {keychainPersistence} from '../../dev/standIns/tokenPersistence';
-import {getOrganization} from '../../functions/operations';
+import {getOrganization, type Server} from '../../functions/operations';
 import type {Driver} from '../../src/domain/people';
 import {createFirestoreMediaStore} from '../../src/services/firebase/mediaStore';
 import type {Ports} from '../../src/services/ports';
@@ -28,6 +28,8 @@ export interface PhoneOptions {
   clock?: ReturnType<typeof createManualClock>;
   /** Where the emulators are reached, such as through a proxy. */
   emulatorPorts?: EmulatorOptions['ports'];
+  /** A Firestore project other than the stack's own. */
+  project?: {id: string; server: Server};
   /** Replaces ports, at each launch. */
   customize?(ports: Ports): Partial<Ports>;
 }
@@ -37,8 +39,7 @@ const unclosed = new Set<() => Promise<void>>();
 globalThis.afterAll?.(() => Promise.all([...unclosed].map(close => close())));
 
 /** What `verifySignInCode` answers with. */
-async function grantFor(driver: Driver) {
-  const server = emulatedServer();
+async function grantFor(driver: Driver, server = emulatedServer()) {
   return {
     driver,
     token: await server.auth.createCustomToken(driver.id),
@@ -50,6 +51,7 @@ async function grantFor(driver: Driver) {
 export async function createPhone({
   clock = createManualClock(),
   emulatorPorts,
+  project,
   customize,
 }: PhoneOptions = {}) {
   const folder = await mkdtemp(path.join(tmpdir(), 'porchlight-phone-'));
@@ -64,6 +66,7 @@ export async function createPhone({
   function boot() {
     const backend = createEmulatedBackend({
       ports: emulatorPorts,
+      projectId: project?.id,
       persistence: keychainPersistence(device.ports.secrets),
     });
     backends.push(backend);
@@ -99,14 +102,16 @@ export async function createPhone({
       }
       return state.workspace;
     },
-    /** Skips the mail, whose limits would slow a test down, and waits for the day to load. */
-    async signIn(driver: Driver) {
+    /** Skips the mail, whose limits would slow a test down. */
+    enterCode(driver: Driver) {
       const restore = link.intercept((request, send) =>
-        request.op === 'call' ? grantFor(driver) : send(),
+        request.op === 'call' ? grantFor(driver, project?.server) : send(),
       );
-      const problem = await app.session
-        .submitCode(driver.email, '000000')
-        .finally(restore);
+      return app.session.submitCode(driver.email, '000000').finally(restore);
+    },
+    /** Also waits for the day to load. */
+    async signIn(driver: Driver) {
+      const problem = await phone.enterCode(driver);
       if (problem) {
         throw new Error(`Sign-in failed: ${problem.reason}`);
       }

@@ -19,10 +19,12 @@ export function createTokenStorage(
   secrets: Secrets,
   clock: Clock,
 ): ReactNativeAsyncStorage {
+  // Auth takes a failed read for "signed out", so this one never gives up.
+  const read = (): Promise<string | null> =>
+    readSecret(secrets, clock, TOKENS).catch(read);
+
   return {
-    // Auth deletes tokens that it fails to read, so a busy keychain gets more tries.
-    getItem: async key =>
-      holdsUser(key) ? readSecret(secrets, clock, TOKENS) : null,
+    getItem: async key => (holdsUser(key) ? read() : null),
     async setItem(key, value) {
       if (holdsUser(key)) {
         await secrets.set(TOKENS, value);

@@ -10,6 +10,9 @@ export interface Disk {
   onStatement?(sql: string, moment: 'before' | 'after'): void;
 }
 
+export const isWrite = (sql: string) =>
+  /^\s*(INSERT|REPLACE|UPDATE|DELETE|CREATE)/.test(sql);
+
 /** One run of the app. Once killed it hears nothing, and nothing that it calls has any effect or ever returns. */
 export function createProcess(ports: Ports, disk: Disk) {
   const connections = new Set<SqlConnection>();
@@ -53,10 +56,7 @@ export function createProcess(ports: Ports, disk: Disk) {
       close: connection.close,
       async execute(sql, params) {
         disk.onStatement?.(sql, 'before');
-        if (
-          disk.full &&
-          /^\s*(INSERT|REPLACE|UPDATE|DELETE|CREATE)/.test(sql)
-        ) {
+        if (disk.full && isWrite(sql)) {
           throw new Error('database or disk is full');
         }
         const rows = await connection.execute(sql, params);
