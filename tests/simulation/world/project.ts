@@ -1,0 +1,26 @@
+import {initializeTestEnvironment} from '@firebase/rules-unit-testing';
+import {deleteApp, initializeApp} from 'firebase-admin/app';
+import {getFirestore} from 'firebase-admin/firestore';
+import {emulatedServer} from '../../../dev/office/server';
+import {HOST, stackPorts} from '../../../dev/stack/addresses';
+import {RULES} from '../../rules/support/emulator';
+import {unique} from '../../support/office';
+
+/** A Firestore project that no other test sees, with its own copy of the rules. Accounts are the stack's. */
+export async function openProject(rules = RULES) {
+  const id = unique('demo-simulation');
+  const environment = await initializeTestEnvironment({
+    projectId: id,
+    firestore: {host: HOST, port: stackPorts.firestore, rules},
+  });
+  const app = initializeApp({projectId: id}, id);
+  return {
+    id,
+    server: {...emulatedServer(), db: getFirestore(app)},
+    /** The emulator's queries slow down with every document that it holds. */
+    clear: () => environment.clearFirestore(),
+    close: () => deleteApp(app),
+  };
+}
+
+export type Project = Awaited<ReturnType<typeof openProject>>;
