@@ -131,7 +131,7 @@ test('every fault is named at once, by the row that a spreadsheet shows', async 
     {instructions: 'Ring.\nWait.'},
     {address: '13 Elm St'},
     {quantity: '0'},
-    {route: 'West side'},
+    {order_ref: ''},
   ];
 
   const {message} = await read(`Title\n\n${routeCsv(rows)}`).catch(
@@ -149,6 +149,10 @@ test.each([
   ['not UTF-8', Buffer.from(PLAIN, 'latin1')],
   ['not UTF-8', Buffer.from(PLAIN, 'utf16le')],
   ['No header row', ''],
+  [
+    'Row 3, column order_ref: Another stop',
+    routeCsv([{}, {route: 'West side'}]),
+  ],
   ['column serial no: Is not known', PLAIN.replace('serial', 'serial no')],
   ['Row 2: Has more cells than the header', PLAIN.replaceAll('"', '')],
   ['Row 3: A cell opens with a quotation mark', `${PLAIN}"East side,`],

@@ -94,6 +94,11 @@ async function setAccess(
   if (!driver || driver.get('orgId') !== desk.orgId) {
     throw new Refusal('not-found', `This organization has no driver ${email}.`);
   }
+  // A lost phone must not come back with the account. Revoking sooner could tell a phone only
+  // that its session ended, and it would not delete what it holds.
+  if (active && account?.disabled) {
+    await desk.auth.revokeRefreshTokens(driver.id);
+  }
   await desk.auth.updateUser(driver.id, {disabled: !active});
   await audited(
     desk,

@@ -53,6 +53,7 @@ test('acceptance 11: a message sent offline reads queued, then sent once online'
   ]);
 
   await office.markThreadRead(driver);
+  await phone.push('messages');
   await expect(bubble('One cannula was damaged.')).toContainText('· read');
 });
 

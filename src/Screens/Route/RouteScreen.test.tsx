@@ -3,6 +3,9 @@ import {renderSignedIn} from '../../../tests/support/renderSignedIn';
 import {LIMITS} from '../../domain/limits';
 import {RouteScreen} from './RouteScreen';
 
+// The list adds rows on a timer.
+jest.useFakeTimers();
+
 /** Only a row shows an address, so each read of one is a render of that row. */
 function showLongestRoute() {
   const rendered: number[] = [];
@@ -37,6 +40,7 @@ function showLongestRoute() {
       proof: {progress: {}},
       sync: {online: true, pending: 0},
     },
+    {day: {}},
   );
 
   function rowsRenderedBy(change: object) {

@@ -3,20 +3,14 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, Column, FieldError, Text} from '../../Components';
 import {CODE_LENGTH} from '../../domain/signIn';
-import {SECOND} from '../../domain/time';
-import {
-  showToast,
-  useAction,
-  useDependencies,
-  useNow,
-  useSession,
-} from '../../hooks';
+import {showToast, useAction, useDependencies, useSession} from '../../hooks';
 import type {SignedOutParams} from '../../Navigations/params';
 import type {SignInProblem} from '../../services/session/types';
 import {CodeBoxes} from './CodeBoxes';
 import {HeroLayout} from './HeroLayout';
 import {problemText} from './problemText';
 import {readCode} from './readCode';
+import {Resend} from './Resend';
 import {useCodeRequest} from './useCodeRequest';
 
 export function CodeScreen({
@@ -29,7 +23,6 @@ export function CodeScreen({
   const {haptics} = useDependencies().ports;
   const [code, setCode] = useState('');
   const [problem, setProblem] = useState<SignInProblem | null>(null);
-  const seconds = Math.ceil((resendAt - useNow(SECOND)) / SECOND);
 
   const resend = useCodeRequest(email, {
     onProblem: setProblem,
@@ -77,17 +70,7 @@ export function CodeScreen({
         onPress={() => submit.run(code)}
       />
       <Column>
-        <Button
-          variant="plain"
-          label={
-            seconds > 0
-              ? t('signIn.code.resendIn', {seconds})
-              : t('signIn.code.resend')
-          }
-          disabled={seconds > 0}
-          busy={resend.busy}
-          onPress={resend.run}
-        />
+        <Resend at={resendAt} request={resend} />
         <Button
           variant="plain"
           label={t('signIn.code.otherEmail')}

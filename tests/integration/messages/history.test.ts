@@ -85,6 +85,7 @@ test('offline, paging reaches as far as the phone has been, and goes on once onl
 
   phone.setNetwork('online');
   await showAll(messaging);
+  await messaging.settled();
   await office.sendMessage(driver, 'Message 121');
   await eventually(() => expect(texts()).toEqual(numbered(1, 121)));
 });

@@ -164,7 +164,7 @@ describe('a thread whose route has left the phone', () => {
       await phone.clock.advance(MINUTE);
       phone.setNetwork('online');
       await phone.workspace.sync.syncNow();
-      await phone.quiet();
+      await messaging.settled();
     }
     await passDays(2);
     expect(phone.workspace.day.state.get().routes).toEqual([]);
