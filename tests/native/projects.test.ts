@@ -25,7 +25,7 @@ test('every typeface in the theme is in assets/fonts, and copied and declared fo
 });
 
 test.each(['en', 'es'])('every iOS permission text exists in %s', language => {
-  const keys = (text: string) => text.match(/NS\w+UsageDescription/g);
+  const keys = (text: string) => text.match(/\w+UsageDescription\b/g);
   expect(
     keys(read(`ios/Porchlight/${language}.lproj/InfoPlist.strings`)),
   ).toEqual(keys(infoPlist));
