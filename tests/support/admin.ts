@@ -78,8 +78,10 @@ export const pdfText = (pdf: Buffer) =>
 /** The index's rows, each with its PDF's text. */
 export function readExport(folder: string) {
   const read = (name: string) => readFileSync(path.join(folder, name));
-  const [index] = readdirSync(folder).filter(name => name.endsWith('.csv'));
-  return parse<Record<string, string>>(read(index), {
+  const [index = 'the index'] = readdirSync(folder).filter(name =>
+    name.endsWith('.csv'),
+  );
+  return parse<Record<string, string> & {file: string}>(read(index), {
     columns: true,
     bom: true,
   }).map(row => ({...row, text: pdfText(read(row.file))}));

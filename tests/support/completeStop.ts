@@ -1,3 +1,4 @@
+import assert from 'node:assert';
 import {randomBytes} from 'node:crypto';
 import {checkAll} from '../../src/domain/draft/items';
 import type {FormChange} from '../../src/domain/draft/types';
@@ -33,7 +34,8 @@ export async function signStop(
   options: ProofOptions = {},
 ) {
   const {day, proof} = phone.workspace;
-  const draft = () => proof.state.get().drafts[id].draft;
+  const draft = () =>
+    proof.state.get().drafts[id]?.draft ?? assert.fail('No draft is open');
   await day.advance(id, 'arrived');
   proof.begin(id, 'en');
   const {items, recipientName, photoRequired} = draft().visit.stop;

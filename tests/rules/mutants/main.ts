@@ -1,7 +1,8 @@
 import {runCommand} from '../../../dev/stack/lifetime';
 import {ensureStack} from '../../../dev/stack/stack';
 import {CASES} from '../cases';
-import {openRulesProject, RULES} from '../support/emulator';
+import {RULES} from '../../support/rules';
+import {openRulesProject} from '../support/emulator';
 import {mutate} from './mutate';
 import {trialsFor, trialsOf, type Trial} from './trials';
 

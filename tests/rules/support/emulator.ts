@@ -1,5 +1,3 @@
-import {readFileSync} from 'node:fs';
-import path from 'node:path';
 import {isDeepStrictEqual} from 'node:util';
 import {
   initializeTestEnvironment,
@@ -8,7 +6,7 @@ import {
 import {deleteApp, initializeApp} from 'firebase/app';
 import * as lite from 'firebase/firestore/lite';
 import {HOST, stackPorts} from '../../../dev/stack/addresses';
-import {ROOT} from '../../../dev/stack/lifetime';
+import {RULES} from '../../support/rules';
 import {
   but,
   nameOf,
@@ -20,8 +18,6 @@ import {
 } from './case';
 import {CAST, type Person, type Who} from './cast';
 import {staff} from './serverDocs';
-
-export const RULES = readFileSync(path.join(ROOT, 'firestore.rules'), 'utf8');
 
 /** The emulator lets this token past the rules, as the Admin SDK is. */
 const SERVER_TOKEN = 'owner';

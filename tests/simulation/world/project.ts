@@ -3,7 +3,7 @@ import {deleteApp, initializeApp} from 'firebase-admin/app';
 import {getFirestore} from 'firebase-admin/firestore';
 import {emulatedServer} from '../../../dev/office/server';
 import {HOST, stackPorts} from '../../../dev/stack/addresses';
-import {RULES} from '../../rules/support/emulator';
+import {RULES} from '../../support/rules';
 import {unique} from '../../support/office';
 
 /** A Firestore project that no other test sees, with its own copy of the rules. Accounts are the stack's. */
