@@ -1,9 +1,10 @@
-import {useLayoutEffect, type ReactElement, type ReactNode} from 'react';
-import {KeyboardAvoidingView, Modal, StyleSheet, View} from 'react-native';
+import type {ReactElement, ReactNode} from 'react';
+import {Modal, StyleSheet, View} from 'react-native';
 import {useReducedMotion} from 'react-native-reanimated';
 import {themedStyles} from '../hooks';
-import {createSignal} from '../lib/signal';
 import {PrivacyCover} from './Cover';
+import {KeyboardRoom} from './KeyboardRoom';
+import {useCountedOverlay} from './overlayTurns';
 import {TapGuard} from './TapGuard';
 import {ModalToastHost} from './ToastHost';
 
@@ -15,12 +16,6 @@ interface Props {
   children: ReactNode;
 }
 
-export const overlaysClosed = createSignal(0);
-
-function countClosing(): void {
-  overlaysClosed.set(overlaysClosed.get() + 1);
-}
-
 /** The base of every modal. A modal has its own window, so it needs its own toasts and privacy cover. */
 export function Overlay({
   visible,
@@ -30,7 +25,7 @@ export function Overlay({
 }: Props): ReactElement | null {
   const styles = useStyles();
   const still = useReducedMotion();
-  useLayoutEffect(() => (visible ? countClosing : undefined), [visible]);
+  useCountedOverlay(visible);
   if (!visible) {
     return null;
   }
@@ -47,12 +42,9 @@ export function Overlay({
         onStartShouldSetResponder={() => true}
         onResponderRelease={onClose}
       />
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={styles.content}
-        onAccessibilityEscape={onClose}>
+      <KeyboardRoom style={styles.content} onAccessibilityEscape={onClose}>
         {children}
-      </KeyboardAvoidingView>
+      </KeyboardRoom>
       <TapGuard key={label} />
       <ModalToastHost />
       <PrivacyCover />

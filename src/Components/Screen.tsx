@@ -1,17 +1,13 @@
 import {useIsFocused} from '@react-navigation/native';
 import type {ReactElement, ReactNode, RefObject} from 'react';
-import {
-  KeyboardAvoidingView,
-  View,
-  type ScrollView,
-  type ScrollViewProps,
-} from 'react-native';
+import {View, type ScrollView, type ScrollViewProps} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {SIZE, SPACE} from '../constant/tokens';
 import {themedStyles, useSignal} from '../hooks';
 import {Header, type HeaderProps} from './Header';
+import {KeyboardRoom} from './KeyboardRoom';
 import {Column} from './Layout';
-import {overlaysClosed} from './Overlay';
+import {overlaysClosed} from './overlayTurns';
 import {ScrollArea} from './ScrollArea';
 import {TapGuard} from './TapGuard';
 
@@ -49,9 +45,7 @@ export function Screen({
   // On a tab, the tab bar keeps clear of the home bar.
   const homeBar = header.back ? insets.bottom : 0;
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={-homeBar}
+    <KeyboardRoom
       style={[
         styles.screen,
         {
@@ -82,7 +76,7 @@ export function Screen({
           <ArrivalGuard key={footerKey} />
         </View>
       ) : null}
-    </KeyboardAvoidingView>
+    </KeyboardRoom>
   );
 }
 

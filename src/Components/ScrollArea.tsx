@@ -9,11 +9,15 @@ import {
   Keyboard,
   ScrollView,
   TextInput,
+  type HostInstance,
   type ScrollViewProps,
 } from 'react-native';
 import {SPACE} from '../constant/tokens';
 
-interface Props extends Omit<ScrollViewProps, 'onLayout' | 'onScroll'> {
+interface Props extends Omit<
+  ScrollViewProps,
+  'onFocus' | 'onLayout' | 'onScroll'
+> {
   ref?: RefObject<ScrollView | null>;
   /** How much of what follows the field being typed in stays in view. */
   clearance?: number;
@@ -28,11 +32,15 @@ export function ScrollArea({
   const own = useRef<ScrollView>(null);
   const scroll = ref ?? own;
   const offset = useRef(0);
+  const lastFocused = useRef<HostInstance>(null);
   const [height, setHeight] = useState(0);
 
   useEffect(() => {
     function reveal(): void {
       const field = TextInput.State.currentlyFocusedInput();
+      if (field !== lastFocused.current) {
+        return;
+      }
       const view = scroll.current;
       view?.getNativeScrollRef()?.measureInWindow((_left, top) =>
         field?.measureInWindow((_x, y, _width, fieldHeight) => {
@@ -56,6 +64,11 @@ export function ScrollArea({
       keyboardShouldPersistTaps="handled"
       {...rest}
       ref={scroll}
+      onFocus={event => {
+        // A field in a sheet is not the business of the screen beneath it.
+        event.stopPropagation();
+        lastFocused.current = TextInput.State.currentlyFocusedInput();
+      }}
       onLayout={event => setHeight(event.nativeEvent.layout.height)}
       onScroll={event => (offset.current = event.nativeEvent.contentOffset.y)}
     />

@@ -23,12 +23,13 @@ export function renderSignedIn(
   part: ReactElement,
   state: object,
   workspace = {},
+  clock = STOPPED_CLOCK,
 ) {
   const store = configureStore({
     reducer: (before = state, {change}) => ({...before, ...change}),
     middleware: () => [],
   });
-  const {ports} = createDevice(STOPPED_CLOCK);
+  const {ports} = createDevice(clock);
   render(
     <DependenciesContext value={{ports, views: {RouteMap: null}}}>
       <I18nextProvider i18n={createI18n('en')}>

@@ -1,18 +1,18 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ActivityIndicator} from 'react-native';
 import {
   Banner,
   Column,
   Icon,
   Row,
   SectionTitle,
+  Spinner,
   Text,
   Touchable,
 } from '../../Components';
 import {LIMITS} from '../../domain/limits';
 import {photoOrigin, type PhotoOrigin} from '../../domain/media';
-import {useAction, usePalette, useWorkspace} from '../../hooks';
+import {useAction, useWorkspace} from '../../hooks';
 import type {PhotoProblem} from '../../services/proof/types';
 import {PhotoTile} from '../Proof/PhotoTile';
 import {useTileStyles} from '../Proof/useTileStyles';
@@ -50,7 +50,6 @@ export function PhotoStrip({
 }: SectionProps & {importing: number}): ReactElement {
   const {t} = useTranslation();
   const styles = useTileStyles();
-  const {colors} = usePalette();
   const {proof} = useWorkspace();
   const [setback, setSetback] = useState<Setback | null>(null);
   const {id: stopId, photoRequired} = draft.visit.stop;
@@ -101,10 +100,9 @@ export function PhotoStrip({
           />
         ))}
         {Array.from({length: importing}, (_, index) => (
-          <ActivityIndicator
+          <Spinner
             key={index}
-            aria-label={t('proof.photos.adding')}
-            color={colors.muted}
+            label={t('proof.photos.adding')}
             style={styles.tile}
           />
         ))}

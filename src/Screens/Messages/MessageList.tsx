@@ -6,15 +6,10 @@ import {
   type RefObject,
 } from 'react';
 import {useTranslation} from 'react-i18next';
-import {ActivityIndicator, FlatList, StyleSheet, View} from 'react-native';
-import {Banner, Button} from '../../Components';
+import {FlatList, StyleSheet, View} from 'react-native';
+import {Banner, Button, Spinner} from '../../Components';
 import {SIZE, SPACE} from '../../constant/tokens';
-import {
-  useDependencies,
-  usePalette,
-  useSignal,
-  useWorkspace,
-} from '../../hooks';
+import {useDependencies, useSignal, useWorkspace} from '../../hooks';
 import type {Conversation, MessageView} from '../../services/messages/types';
 import {MessageRow, type MessageActions} from './MessageRow';
 import {useDayName} from './useDayName';
@@ -40,7 +35,6 @@ function MessageListView({
   ...actions
 }: Props): ReactElement {
   const {t} = useTranslation();
-  const {colors} = usePalette();
   const {markRead} = useWorkspace().messages;
   const dayName = useDayName();
   const earlier = useEarlier();
@@ -86,7 +80,7 @@ function MessageListView({
       action={{label: t('common.retry'), onPress: earlier.ask}}
     />
   ) : (
-    <ActivityIndicator aria-label={t('common.loading')} color={colors.muted} />
+    <Spinner />
   );
 
   return (
@@ -111,6 +105,8 @@ function MessageListView({
           setAtLatest(nativeEvent.contentOffset.y < NEAR_LATEST)
         }
         maintainVisibleContentPosition={KEEP_PLACE}
+        // Otherwise Android cannot select a message's text.
+        removeClippedSubviews={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />

@@ -1,16 +1,15 @@
 import {useCallback, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
-  ActivityIndicator,
   Image,
   StyleSheet,
   View,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import {Banner} from '../../Components';
+import {Banner, Spinner} from '../../Components';
 import type {MediaKind, MediaRef} from '../../domain/media';
-import {usePalette, useWorkspace} from '../../hooks';
+import {useWorkspace} from '../../hooks';
 import {useLoaded} from './useLoaded';
 
 interface Props {
@@ -23,7 +22,6 @@ interface Props {
 /** A signature or a photo, whole. Its bytes are in memory only while it is shown. */
 export function Picture({file, kind, label, style}: Props): ReactElement {
   const {t} = useTranslation();
-  const {colors} = usePalette();
   const {proof} = useWorkspace();
   const {
     value: uri,
@@ -51,11 +49,7 @@ export function Picture({file, kind, label, style}: Props): ReactElement {
           style={styles.fill}
         />
       ) : (
-        <ActivityIndicator
-          aria-label={t('common.loading')}
-          color={colors.border}
-          style={styles.fill}
-        />
+        <Spinner style={styles.fill} />
       )}
     </View>
   );

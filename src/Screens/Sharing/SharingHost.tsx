@@ -1,6 +1,6 @@
 import {useEffect, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, Dialog} from '../../Components';
+import {Button, Dialog, useOverlayTurn} from '../../Components';
 import {useAnnouncement, useWorkspace} from '../../hooks';
 import {useSharing} from './useSharing';
 import {useTurnOff} from './useTurnOff';
@@ -9,7 +9,7 @@ import {useTurnOff} from './useTurnOff';
 export function SharingHost(): ReactElement {
   const {t} = useTranslation();
   const {tracking} = useWorkspace();
-  const offerOff = useSharing('offerOff');
+  const offerOff = useOverlayTurn(useSharing('offerOff'));
   const warning = useSharing('warnings')[0];
   const interruption = useSharing('interruption');
   const turnOff = useTurnOff();

@@ -1,8 +1,8 @@
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {KeyboardAvoidingView, StatusBar, View} from 'react-native';
+import {StatusBar, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {Mark, ScrollArea, Text} from '../../Components';
+import {KeyboardRoom, Mark, ScrollArea, Text} from '../../Components';
 import {LARGEST_SCALE, RADIUS, SIZE, SPACE} from '../../constant/tokens';
 import {themedStyles} from '../../hooks';
 
@@ -17,9 +17,7 @@ export function HeroLayout({title, children}: Props): ReactElement {
   const styles = useStyles();
   const {top, bottom} = useSafeAreaInsets();
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      style={[styles.screen, {paddingTop: top}]}>
+    <KeyboardRoom style={[styles.screen, {paddingTop: top}]}>
       <StatusBar barStyle="light-content" />
       <ScrollArea
         bounces={false}
@@ -43,7 +41,7 @@ export function HeroLayout({title, children}: Props): ReactElement {
           {children}
         </View>
       </ScrollArea>
-    </KeyboardAvoidingView>
+    </KeyboardRoom>
   );
 }
 

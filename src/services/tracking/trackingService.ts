@@ -37,7 +37,7 @@ export async function createTrackingService(
   let closed = false;
 
   const isOn = (): boolean => !closed && consent.choice.get().period !== null;
-  const offerOff = createDayEndOffer(day.state, ports.clock, isOn);
+  const offerOff = createDayEndOffer(day.state, isOn);
 
   /** Brings the location source and the timer in line with the consent, the permissions and the screen. */
   function steer(): Promise<void> {
