@@ -28,6 +28,7 @@ export type Check =
   | 'altered'
   | 'never saved'
   | 'stuck'
+  | 'signed out without cause'
   | 'completion before media'
   | 'moved backwards'
   | 'false conflict'

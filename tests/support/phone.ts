@@ -15,6 +15,7 @@ import {getOrganization, type Server} from '../../functions/operations';
 import type {Driver} from '../../src/domain/people';
 import {createFirestoreMediaStore} from '../../src/services/firebase/mediaStore';
 import type {Ports} from '../../src/services/ports';
+import type {Backend, Listeners} from '../../src/services/ports/backend';
 import {createSession} from '../../src/services/session/session';
 import {eventually} from './eventually';
 import {assertIndexed} from './indexes';
@@ -30,6 +31,8 @@ export interface PhoneOptions {
   emulatorPorts?: EmulatorOptions['ports'];
   /** A Firestore project other than the stack's own. */
   project?: {id: string; server: Server};
+  /** Replaces the live listeners, on the server's side of the link. */
+  listeners?(backend: Backend): Listeners;
   /** Replaces ports, at each launch. */
   customize?(ports: Ports): Partial<Ports>;
 }
@@ -52,6 +55,7 @@ export async function createPhone({
   clock = createManualClock(),
   emulatorPorts,
   project,
+  listeners = backend => backend.listeners,
   customize,
 }: PhoneOptions = {}) {
   const folder = await mkdtemp(path.join(tmpdir(), 'porchlight-phone-'));
@@ -74,7 +78,7 @@ export async function createPhone({
       ...device.ports,
       photos,
       sql: createNodeSqlDriver(folder),
-      backend: attach(backend),
+      backend: attach({...backend, listeners: listeners(backend)}),
       createMediaStore: createFirestoreMediaStore,
     };
     const running = createProcess({...ports, ...customize?.(ports)}, disk);

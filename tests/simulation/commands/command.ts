@@ -22,7 +22,7 @@ export function command<Args>(
     check: model => model.report.violations.length === 0,
     async run(model, world) {
       await run(args as Args, model, world);
-      await world.traffic.carry(0);
+      await world.traffic.react();
       model.glance();
     },
     toString: () => `\n${name} ${JSON.stringify(args)}`,

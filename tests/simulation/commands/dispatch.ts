@@ -1,8 +1,16 @@
 import fc from 'fast-check';
+import {paths} from '../../../src/domain/paths';
 import {isClosed, type Stop} from '../../../src/domain/stop';
+import type {Board} from '../model/board';
 import type {Fault} from '../report';
 import type {World} from '../world/world';
 import {choice, command, pick} from './command';
+
+async function publish(board: Board, {traffic}: World) {
+  await board.read();
+  traffic.changes.emit(paths.routes);
+  traffic.changes.emit(paths.stops);
+}
 
 function changeStop(
   fault: Fault,
@@ -23,7 +31,7 @@ function changeStop(
       const stop = pick(stops.filter(fits), args.stop);
       if (stop && (await change(world, stop, args.route)).changed) {
         report.faults.push(fault);
-        await board.read();
+        await publish(board, world);
       }
     },
   );
@@ -52,7 +60,8 @@ export const reassign = changeStop(
 export const reorder = command(
   'reorder',
   {route: choice},
-  async (args, {board, report}, {office, routes}) => {
+  async (args, {board, report}, world) => {
+    const {office, routes} = world;
     const {id, input} = pick(routes, args.route);
     const plans = routes.flatMap(route => route.input.stops);
     const [first, ...rest] = routes
@@ -65,7 +74,7 @@ export const reorder = command(
         plans.find(({orderRef}) => orderRef === stop.orderRef),
       );
       await office.saveRoute({...input, stops});
-      await board.read();
+      await publish(board, world);
       if (board.stop(first.id).sequence > board.stop(rest[0].id).sequence) {
         report.faults.push('reorder');
       }
@@ -76,6 +85,9 @@ export const reorder = command(
 export const writeToDriver = command(
   'dispatch writes',
   {driver: fc.constantFrom(0, 0, 1)},
-  ({driver}, _model, {office, drivers}) =>
-    office.sendMessage(drivers[driver], 'Call the office when you can.'),
+  async ({driver}, _model, {office, drivers, traffic}) => {
+    await office.sendMessage(drivers[driver], 'Call the office when you can.');
+    traffic.changes.emit('messages');
+    traffic.changes.emit('threads');
+  },
 );

@@ -55,6 +55,7 @@ export async function createModel(office: Office, report: Report) {
     messages: createTexts('message', report),
     /** All that have been signed in today. */
     seats,
+    isOpen: (seat: Seat) => open.has(seat),
     opened(seat: Seat, workspace: Workspace) {
       seats.add(seat);
       open.set(seat, workspace);

@@ -1,6 +1,9 @@
+import {posix} from 'node:path';
+import {paths} from '../../../src/domain/paths';
 import type {Driver} from '../../../src/domain/people';
 import {SECOND} from '../../../src/domain/time';
 import type {SessionState} from '../../../src/services/session/types';
+import {createManualClock} from '../../support/manualClock';
 import {createPhone} from '../../support/phone';
 import {overWire} from '../../support/phone/wire';
 import type {Model} from '../model/model';
@@ -8,7 +11,15 @@ import {seatOf, type Ending} from '../model/seat';
 import {trapDisk} from './disk';
 import type {Project} from './project';
 import {createRadio} from './radio';
+import {createStreams} from './streams';
 import type {Traffic} from './traffic';
+
+interface Surroundings {
+  project: Project;
+  traffic: Traffic;
+  model: Model;
+  morning: number;
+}
 
 function newRun() {
   let end = () => {};
@@ -22,12 +33,22 @@ function newRun() {
 export async function createHandset(
   name: string,
   firstHolder: Driver,
-  {project, traffic, model}: {project: Project; traffic: Traffic; model: Model},
+  {project, traffic, model, morning}: Surroundings,
 ) {
   const {report} = model;
-  const phone = await createPhone({project});
-  let run = newRun();
   let holder = firstHolder;
+  const phone = await createPhone({
+    project,
+    clock: createManualClock(morning),
+    listeners: ({documentsFor}) =>
+      createStreams(traffic, query =>
+        overWire(
+          forward => forward(),
+          () => documentsFor(holder.id).query(query),
+        ),
+      ),
+  });
+  let run = newRun();
   let expiring = false;
   const seat = () => seatOf(name, holder.id);
   const isOpen = () =>
@@ -41,6 +62,7 @@ export async function createHandset(
   }
 
   function follow(state: SessionState) {
+    const wasIn = model.isOpen(seat());
     if (state.phase === 'signedIn') {
       return model.opened(seat(), state.workspace);
     }
@@ -48,6 +70,8 @@ export async function createHandset(
     if (state.phase === 'signedOut') {
       if (expiring && state.ended) {
         report.faults.push('session expiry');
+      } else if (wasIn && state.ended) {
+        report.violate('signed out without cause', seat());
       }
       expiring = false;
     }
@@ -67,7 +91,14 @@ export async function createHandset(
       // A launch starts its queue just before it shows its first screen.
       queueMicrotask(() => model.sharing.sent(seat(), writes));
     },
-    onAccepted: writes => model.accepted(senders.get(writes), writes),
+    async onAccepted(writes) {
+      await model.accepted(senders.get(writes), writes);
+      writes.forEach(({path}) => traffic.changes.emit(posix.dirname(path)));
+      // Closing a stop can complete its route.
+      if (writes.some(({fields}) => fields.completedAt)) {
+        traffic.changes.emit(paths.routes);
+      }
+    },
   });
 
   /** Only a full disk is a reason to refuse what a driver does. */
@@ -85,7 +116,7 @@ export async function createHandset(
 
   /** Lets a launch, a sign-out or a lock finish, and Auth answer. Those use real files and sockets. */
   async function settle() {
-    await radio.authAnswered();
+    await traffic.react();
     // A blank address takes its turn behind the session's work, and then does nothing.
     await Promise.race([run.killed, phone.session.requestCode('')]);
   }

@@ -4,7 +4,7 @@ import type {Phone} from '../../support/phone';
 import type {Request} from '../../support/phone/link';
 import {overWire, PORTALS, type Wire} from '../../support/phone/wire';
 import type {Report} from '../report';
-import {react, type Fate, type Traffic} from './traffic';
+import type {Fate, Traffic} from './traffic';
 
 export type Coverage = 'online' | 'offline' | 'silent' | keyof typeof PORTALS;
 
@@ -33,7 +33,6 @@ const whole = async (reply: Response) =>
 export function createRadio(parts: Parts) {
   const {phone, traffic, report} = parts;
   const traps: Trap[] = [];
-  const authRequests: Promise<Response>[] = [];
   let spell = {coverage: 'online' as Coverage, requestsBefore: 0};
 
   function post(request: Request): Wire {
@@ -68,8 +67,9 @@ export function createRadio(parts: Parts) {
     if (spell.coverage !== 'online') {
       return PORTALS[spell.coverage]?.() ?? Promise.reject(broken());
     }
-    authRequests.push(forward().then(whole));
-    return authRequests.at(-1);
+    const reply = forward().then(whole);
+    traffic.giveWayTo(reply);
+    return reply;
   };
 
   phone.intercept((request, send) => {
@@ -89,12 +89,6 @@ export function createRadio(parts: Parts) {
   return {
     traps,
     authWire,
-    async authAnswered() {
-      do {
-        await Promise.allSettled(authRequests.splice(0));
-        await react();
-      } while (authRequests.length > 0);
-    },
     cover(coverage: Coverage) {
       const ended = spell;
       if (coverage === ended.coverage) {

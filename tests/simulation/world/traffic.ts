@@ -1,4 +1,5 @@
 import {setImmediate as nextTurn} from 'node:timers/promises';
+import {createEmitter} from '../../../src/lib/signal';
 import {PORTALS} from '../../support/phone/wire';
 import type {Fault, Report} from '../report';
 
@@ -17,10 +18,12 @@ export interface Packet {
   takeFate(): Fate | undefined;
 }
 
+type Step = () => Promise<unknown>;
+
 interface Means {
   fire(fault: Fault): void;
   /** Holds something back until a later command, or the end of the day, lets it go. */
-  later(straggler: () => Promise<unknown>): void;
+  later(straggler: Step): void;
 }
 
 const portal =
@@ -81,41 +84,53 @@ export const FATES = {
 
 export type Fate = keyof typeof FATES;
 
-/** The SDK reads a reply in one turn of the event loop, and the app has acted on it by the next. */
-export const react = () => nextTurn().then(() => nextTurn());
-
 /** Requests wait here until a command carries them, one at a time, so the seed decides what overtakes what. */
 export function createTraffic(report: Report) {
-  const waiting: Packet[] = [];
-  const stragglers: (() => Promise<unknown>)[] = [];
+  const waiting: Step[] = [];
+  const stragglers: Step[] = [];
+  const unqueued: Promise<unknown>[] = [];
   const means: Means = {
     fire: fault => report.faults.push(fault),
     later: straggler => stragglers.push(straggler),
   };
-  const take = <T>(list: T[], choice: number) =>
-    list.splice(choice % list.length, 1)[0];
+
+  /** The SDK reads a reply in one turn of the event loop, and the app has acted on it by the next. */
+  async function react() {
+    do {
+      await Promise.allSettled(unqueued.splice(0));
+      await nextTurn();
+      await nextTurn();
+    } while (unqueued.length > 0);
+  }
+
+  /** With `choice` 0, the oldest goes first. */
+  async function run(steps: Step[], count = Infinity, choice = 0) {
+    await react();
+    for (let done = 0; done < count && steps.length > 0; done++) {
+      await steps.splice(choice % steps.length, 1)[0]();
+      await react();
+    }
+  }
+
+  function carryOne(packet: Packet) {
+    const fate = packet.isAwaited() && packet.takeFate();
+    return fate
+      ? FATES[fate](packet, means)
+      : packet.forward().then(packet.answer);
+  }
 
   return {
-    post: (packet: Packet) => waiting.push(packet),
+    react,
+    /** Names each collection on the server that may have changed. */
+    changes: createEmitter<string>(),
+    post: (packet: Packet) => waiting.push(() => carryOne(packet)),
+    inTurn: (step: Step) => waiting.push(step),
+    /** For a request that cannot wait its turn. Everything else waits for it. */
+    giveWayTo: (request: Promise<unknown>) => unqueued.push(request),
     isIdle: () => waiting.length === 0,
-    /** With `choice` 0, the oldest goes first. */
-    async carry(count = Infinity, choice = 0) {
-      await react();
-      for (let done = 0; done < count && waiting.length > 0; done++) {
-        const packet = take(waiting, choice);
-        const fate = packet.isAwaited() && packet.takeFate();
-        await (fate
-          ? FATES[fate](packet, means)
-          : packet.forward().then(packet.answer));
-        await react();
-      }
-    },
-    async release(count = Infinity, choice = 0) {
-      for (let done = 0; done < count && stragglers.length > 0; done++) {
-        await take(stragglers, choice)();
-        await react();
-      }
-    },
+    carry: (count?: number, choice?: number) => run(waiting, count, choice),
+    release: (count?: number, choice?: number) =>
+      run(stragglers, count, choice),
   };
 }
 

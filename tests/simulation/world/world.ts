@@ -1,5 +1,5 @@
-import {MINUTE, SECOND} from '../../../src/domain/time';
-import {createOffice} from '../../support/office';
+import {dateInZone, DAY, HOUR, MINUTE, SECOND} from '../../../src/domain/time';
+import {createOffice, TIME_ZONE} from '../../support/office';
 import type {Interceptor} from '../../support/phone/link';
 import {createModel} from '../model/model';
 import type {Report} from '../report';
@@ -17,20 +17,24 @@ export async function createWorld(
   report: Report,
   tamper?: Interceptor,
 ) {
+  // The same hour whenever it runs, so that a seed meets midnight always or never.
+  const morning = Math.floor(Date.now() / DAY) * DAY + 15 * HOUR;
+  const date = dateInZone(morning, TIME_ZONE);
   const office = await createOffice({}, project.server);
   const drivers = [await office.addDriver(), await office.addDriver()];
   const routes = [
     await office.addRoute(drivers[0], {
+      date,
       stops: [{}, {taskType: 'fitting'}, {}, {taskType: 'pickup'}],
     }),
-    await office.addRoute(drivers[0], {stops: 1}),
-    await office.addRoute(drivers[1], {stops: 2}),
+    await office.addRoute(drivers[0], {date, stops: 1}),
+    await office.addRoute(drivers[1], {date, stops: 2}),
   ];
   const model = await createModel(office, report);
   const traffic = createTraffic(report);
   const handsets = await Promise.all(
     ['phone 1', 'phone 2'].map(name =>
-      createHandset(name, drivers[0], {project, traffic, model}),
+      createHandset(name, drivers[0], {project, traffic, model, morning}),
     ),
   );
   if (tamper) {
