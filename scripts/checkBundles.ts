@@ -23,6 +23,15 @@ function bundle(platform: string, entry: string, file: string): void {
   });
 }
 
+function compile(file: string): string {
+  if (process.platform === 'linux' && process.arch !== 'x64') {
+    return 'not compiled, since hermesc for Linux needs an x64 processor';
+  }
+  const bytecode = `${file}.hbc`;
+  execFileSync(HERMESC, ['-O', '-w', '-emit-binary', '-out', bytecode, file]);
+  return `${(statSync(bytecode).size / 1e6).toFixed(1)} MB of bytecode`;
+}
+
 function faultsIn(file: string): string[] {
   const map = new SourceMap(JSON.parse(readFileSync(`${file}.map`, 'utf8')));
   const strays = map.payload.sources
@@ -44,12 +53,8 @@ function faultsIn(file: string): string[] {
 mkdirSync(OUTPUT, {recursive: true});
 for (const platform of ['android', 'ios']) {
   const file = `${OUTPUT}/${platform}.bundle`;
-  const bytecode = `${OUTPUT}/${platform}.hbc`;
   bundle(platform, 'index.js', file);
-  execFileSync(HERMESC, ['-O', '-w', '-emit-binary', '-out', bytecode, file]);
-  console.log(
-    `${platform}: ${(statSync(bytecode).size / 1e6).toFixed(1)} MB of bytecode`,
-  );
+  console.log(`${platform}: ${compile(file)}`);
   for (const fault of faultsIn(file)) {
     console.error(`${platform}: ${fault}`);
     process.exitCode = 1;
