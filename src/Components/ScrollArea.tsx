@@ -67,7 +67,7 @@ export function ScrollArea({
       onFocus={event => {
         // A field in a sheet is not the business of the screen beneath it.
         event.stopPropagation();
-        lastFocused.current = TextInput.State.currentlyFocusedInput();
+        lastFocused.current = event.target;
       }}
       onLayout={event => setHeight(event.nativeEvent.layout.height)}
       onScroll={event => (offset.current = event.nativeEvent.contentOffset.y)}

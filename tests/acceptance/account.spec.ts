@@ -109,13 +109,15 @@ test.describe('with an arrival saved offline', () => {
       const {appInfo} = window.porchlight.device.ports;
       const working = {...appInfo};
       Object.assign(appInfo, {uses24HourClock: null});
-      return () => Object.assign(appInfo, working);
+      return () => {
+        Object.assign(appInfo, working);
+      };
     });
     await phone.change({network: 'online'});
 
     await expect(shown(page, 'This screen stopped working')).toBeVisible();
     await expect.poll(() => statusAt(office)).toBe('arrived');
-    await mend.evaluate(run => void run());
+    await mend.evaluate(run => run());
     await button(page, 'Try again').click();
     await expect(shown(page, 'Current stop · 1 of 1')).toBeVisible();
   });

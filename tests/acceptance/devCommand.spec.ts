@@ -4,6 +4,7 @@ import {createInterface} from 'node:readline';
 import type {Page} from '@playwright/test';
 import {HOST, stackPorts, webPorts} from '../../dev/stack/addresses';
 import {requireFreePorts} from '../../dev/stack/prerequisites';
+import {systemClock} from '../../src/lib/systemClock';
 import {expect, test} from '../support/browser';
 import {completeStop} from '../support/browser/completeStop';
 import {button} from '../support/browser/screens';
@@ -88,6 +89,8 @@ test.use({
   baseURL: address,
   viewport: {width: 1440, height: 900},
   actionTimeout: 120_000,
+  // The seed is in this computer's zone.
+  timezoneId: systemClock.timeZone(),
 });
 
 test('npm run dev serves a seeded day and its panel, refuses a busy port, and stops on Ctrl-C', async ({

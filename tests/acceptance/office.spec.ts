@@ -59,7 +59,7 @@ test('an imported route, delivered short and offline, comes out as a PDF with ev
   await getSignature(page);
   await phone.addPhotos(button(page, 'Camera'));
   await expect(button(page, 'Photo 1')).toBeVisible();
-  await page.getByLabel('Note').fill('Left by the bed');
+  await page.getByLabel('Note (optional)').fill('Left by the bed');
   await submit(page);
   await phone.change({network: 'online'});
   const {record, sha256, signature, photos} = await receivedProof(
