@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import {id, text} from './fields';
 import {LIMITS} from './limits';
+import {tidyText} from './tidy';
 import {instant} from './time';
 import type {TargetLanguage} from './translation';
 
@@ -37,11 +38,11 @@ export interface Wording {
   translation: {text: string; language: TargetLanguage} | null;
 }
 
-/** Drops the spaces around the text. Throws if it is blank or too long. */
+/** Tidies the text. Throws if it is blank or too long. */
 export function contentOf({text: typed, translation}: Wording): MessageContent {
   return messageContentSchema.parse({
-    text: (translation?.text ?? typed).trim(),
-    originalText: translation && typed.trim(),
+    text: tidyText(translation?.text ?? typed),
+    originalText: translation && tidyText(typed),
     translatedTo: translation && translation.language,
     translationDisclosed: translation !== null,
   });

@@ -10,7 +10,7 @@ import {
   Text,
   TextField,
 } from '../../Components';
-import {tidyLine} from '../../domain/draft/tidy';
+import {tidyLine} from '../../domain/tidy';
 import {checkSerial, serialFromBarcode} from '../../domain/draft/serial';
 import {LIMITS} from '../../domain/limits';
 import {useDependencies} from '../../hooks';

@@ -4,6 +4,7 @@ import {ScrollView, StyleSheet, View, type TextInput} from 'react-native';
 import {Column, IconButton, Row, TextField} from '../../Components';
 import {SIZE, SPACE, TYPE} from '../../constant/tokens';
 import {LIMITS} from '../../domain/limits';
+import {tidyText} from '../../domain/tidy';
 import {useAction, useAppSelector, useWorkspace} from '../../hooks';
 import {wordingOf, type Composition} from './composition';
 import {EditingBar} from './EditingBar';
@@ -35,7 +36,7 @@ export function Composer({
   // A translation that is not on show is never sent.
   const language = translates ? composition.language : null;
   const wording = wordingOf({...composition, language});
-  const {length} = text.trim();
+  const {length} = tidyText(text);
   const valid = length > 0 && length <= LIMITS.message;
   const setText = (typed: string): void =>
     onChange({...composition, text: typed});

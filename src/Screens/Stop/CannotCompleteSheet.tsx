@@ -10,6 +10,7 @@ import {
   TextField,
 } from '../../Components';
 import {failReason, type FailReason} from '../../domain/stop';
+import {tidyText} from '../../domain/tidy';
 import {useTypedText, useWorkspace} from '../../hooks';
 import {tooLong} from './tooLong';
 import {useStatusChange} from './useStatusChange';
@@ -32,7 +33,7 @@ export function CannotCompleteSheet({stopId, onClose}: Props): ReactElement {
     if (reason === null) {
       return t('stop.fail.chooseReason');
     }
-    return reason === 'other' && !note.trim()
+    return reason === 'other' && !tidyText(note)
       ? t('stop.fail.explain')
       : tooLong(t, note);
   }

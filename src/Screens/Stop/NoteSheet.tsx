@@ -1,6 +1,7 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, Row, Sheet, TextField} from '../../Components';
+import {tidyText} from '../../domain/tidy';
 import {useAction, useWorkspace} from '../../hooks';
 import {newId} from '../../lib/newId';
 import {tooLong} from './tooLong';
@@ -24,7 +25,7 @@ export function NoteSheet({
   const {notes} = useWorkspace();
   const [id] = useState(() => noteId ?? newId());
   const [tried, setTried] = useState(false);
-  const text = draft.text.trim();
+  const text = tidyText(draft.text);
   const excess = tooLong(t, text);
 
   function finish(): void {

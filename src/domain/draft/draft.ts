@@ -6,7 +6,7 @@ import type {Stop} from '../stop';
 import {answerFor, NO_ANSWER} from './items';
 import {findProblems} from './problems';
 import {clearSignature, vouchesFor} from './signing';
-import {tidyText} from './tidy';
+import {tidyText} from '../tidy';
 import type {Draft, FormChange, Visit} from './types';
 
 export function visitTo(

@@ -1,7 +1,7 @@
 import type {RecordedItem} from '../completion';
 import type {StopItem} from '../stop';
 import {checkSerial} from './serial';
-import {tidyLine} from './tidy';
+import {tidyLine} from '../tidy';
 import type {Draft, FormChange, ItemAnswer} from './types';
 
 export const NO_ANSWER: ItemAnswer = {

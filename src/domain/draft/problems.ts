@@ -4,6 +4,7 @@ import {
   type RecordedItem,
 } from '../completion';
 import {LIMITS} from '../limits';
+import {tidyText} from '../tidy';
 import {answerFor, isNothingDone} from './items';
 import {termsOf} from './signing';
 import type {Draft} from './types';
@@ -91,7 +92,7 @@ export function findProblems(draft: Draft): Problem[] {
       signature: draft.signature === null,
       photo: draft.visit.stop.photoRequired && draft.photos.length === 0,
       note: !completionSchema.shape.note.safeParse(
-        draft.form.note.trim() || null,
+        tidyText(draft.form.note) || null,
       ).success,
     }),
   ];

@@ -2,7 +2,7 @@ import stableStringify from 'fast-json-stable-stringify';
 import type {SignedRecord} from '../completion';
 import {recordItem} from './items';
 import {composeStatement} from './statement';
-import {tidyLine} from './tidy';
+import {tidyLine} from '../tidy';
 import type {Draft, Signature, SignedForm} from './types';
 
 /** Everything that a signature vouches for, apart from when it was made. */

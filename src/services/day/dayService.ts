@@ -1,4 +1,5 @@
 import {stopProgressSchema, type Stop} from '../../domain/stop';
+import {tidyText} from '../../domain/tidy';
 import type {Transaction} from '../database/database';
 import type {Core} from '../workspace/types';
 import {followToday} from './calendar';
@@ -63,7 +64,7 @@ export async function createDayServices(
       database.transaction(async tx => {
         const stop = state.get().stops[stopId];
         const failNote = stopProgressSchema.shape.failNote.parse(
-          note.trim() || null,
+          tidyText(note) || null,
         );
         if (failReason === 'other' && failNote === null) {
           throw new Error('The reason "other" needs a note');

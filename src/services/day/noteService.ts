@@ -1,5 +1,6 @@
 import {noteSchema, type Note} from '../../domain/note';
 import {paths} from '../../domain/paths';
+import {tidyText} from '../../domain/tidy';
 import {groupBy} from '../../lib/groupBy';
 import {createSignal} from '../../lib/signal';
 import type {Transaction} from '../database/database';
@@ -118,11 +119,12 @@ export async function createNoteService(
 
   return {
     byStop,
-    async save({id, stopId, text}) {
-      if (text.trim() === '') {
+    async save({id, stopId, text: typed}) {
+      const text = tidyText(typed);
+      if (text === '') {
         throw new Error('A note needs text');
       }
-      await write(id, stopId, text.trim());
+      await write(id, stopId, text);
     },
     remove: noteId => write(noteId, null, ''),
   };

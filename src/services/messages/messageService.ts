@@ -1,4 +1,5 @@
 import {contentOf} from '../../domain/message';
+import {tidyText} from '../../domain/tidy';
 import {createSignal} from '../../lib/signal';
 import type {DayService} from '../day/types';
 import type {Core} from '../workspace/types';
@@ -41,7 +42,7 @@ export async function createMessageService(
     edit: outgoing.edit,
     markRead: createMarkRead(core, mailbox),
     translate: (text, targetLang) =>
-      translate(core, {text: text.trim(), targetLang}),
+      translate(core, {text: tidyText(text), targetLang}),
     keepTranslation: (messageId, wording) =>
       mailbox.change(tx => saveTranslation(tx, messageId, contentOf(wording))),
     async showEarlier() {
