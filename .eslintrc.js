@@ -77,6 +77,10 @@ module.exports = {
         ],
         '@typescript-eslint/explicit-module-boundary-types': 'error',
         '@typescript-eslint/no-explicit-any': 'error',
+        '@typescript-eslint/no-unused-vars': [
+          'error',
+          {argsIgnorePattern: '^_', ignoreRestSiblings: true},
+        ],
         '@typescript-eslint/no-non-null-assertion': 'error',
       },
     },

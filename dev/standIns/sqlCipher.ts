@@ -1,13 +1,14 @@
 /** The statements that make SQLite3 Multiple Ciphers read and write SQLCipher 4 files, as the phone does. */
 export function unlockStatements(key: string): string[] {
-  if (key === '') {
-    throw new Error('A database needs a key');
+  const [, hex] = /^x'([0-9a-f]{64})'$/.exec(key) ?? [];
+  if (!hex) {
+    throw new Error('A database needs a key in SQLCipher’s raw form');
   }
-  // A pragma takes no bound parameters.
   return [
     "PRAGMA cipher = 'sqlcipher'",
     'PRAGMA legacy = 4',
-    `PRAGMA key = '${key.replaceAll("'", "''")}'`,
+    // The WebAssembly build would take SQLCipher's own notation for a passphrase.
+    `PRAGMA key = 'raw:${hex}'`,
   ];
 }
 

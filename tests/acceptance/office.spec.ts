@@ -109,6 +109,6 @@ test('an imported route, delivered short and offline, comes out as a PDF with ev
   expect(
     execFileSync('pdfimages', ['-list', path.join(out, proof.file)])
       .toString()
-      .match(/ image /g),
+      .match(/^ +\d+ +\d+ image /gm),
   ).toHaveLength(2);
 });
