@@ -11,9 +11,10 @@ export interface Tally {
 }
 
 export function tally(stops: readonly Pick<Stop, 'status'>[]): Tally {
+  const done = stops.filter(isClosed);
   const count = (status: StopStatus): number =>
-    stops.filter(stop => stop.status === status).length;
-  const closed = stops.filter(isClosed).length;
+    done.filter(stop => stop.status === status).length;
+  const closed = done.length;
   const cancelled = count('cancelled');
   return {
     total: stops.length,

@@ -1,7 +1,7 @@
 import {createSelector} from '@reduxjs/toolkit';
-import type {Route} from '../domain/route';
+import {stopsOf, type Route} from '../domain/route';
 import type {Stop} from '../domain/stop';
-import type {Day, StopChange} from '../services/day/types';
+import type {StopChange} from '../services/day/types';
 import type {AppState} from './store';
 
 /** Missing once dispatch has taken it away. */
@@ -23,10 +23,6 @@ export function selectChange(
   return state.changes.find(change => change.stopId === stopId)?.kind;
 }
 
-function stopsOf(route: Route | undefined, stops: Day['stops']): Stop[] {
-  return route?.stopIds.flatMap(stopId => stops[stopId] ?? []) ?? [];
-}
-
 export const selectRouteStops = createSelector(
   [selectRoute, (state: AppState) => state.day.stops],
   stopsOf,
@@ -41,5 +37,9 @@ export const selectDueStops = createSelector(
       ...routes.filter(
         route => route.status !== 'in_progress' && route.date <= today,
       ),
-    ].flatMap(route => stopsOf(route, stops)),
+    ].reduce<Stop[]>(
+      (due, route) =>
+        due.concat(selectRouteStops.memoizedResultFunc(route, stops)),
+      [],
+    ),
 );

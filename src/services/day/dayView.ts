@@ -1,4 +1,4 @@
-import type {Route} from '../../domain/route';
+import {stopsOf, type Route} from '../../domain/route';
 import type {Stop} from '../../domain/stop';
 import {groupBy} from '../../lib/groupBy';
 import {createSignal, type Signal} from '../../lib/signal';
@@ -48,41 +48,45 @@ export function createDayView(
     return stops;
   }
 
-  function reviseRoutes(stops: Record<string, Stop>): Route[] {
-    const shown = new Map(state.get().routes.map(route => [route.id, route]));
-    const started = new Map(
-      withStarts(server.routes(), starts.waiting.get()).map(route => [
-        route.id,
-        route,
-      ]),
+  function reviseRoute(held: Route, stops: Stop[]): Route {
+    const started = withStarts(server.routes(), starts.waiting.get()).find(
+      ({id}) => id === held.id,
     );
-    const stopsByRoute = groupBy(Object.values(stops), stop => stop.routeId);
-    return [...server.routes().values()].sort(byDateThenName).map(held => {
-      const route = withStops(
-        started.get(held.id) ?? held,
-        stopsByRoute.get(held.id) ?? [],
-      );
-      const known = shown.get(held.id);
-      return known && JSON.stringify(known) === JSON.stringify(route)
-        ? known
-        : route;
-    });
+    const route = withStops(started ?? held, stops);
+    const known = state.get().routes.find(({id}) => id === held.id);
+    return known && JSON.stringify(known) === JSON.stringify(route)
+      ? known
+      : route;
   }
 
   function publish(stopIds: string[]): void {
     const stops = stopIds.length > 0 ? reviseStops(stopIds) : state.get().stops;
+    const byRoute = groupBy(Object.values(stops), stop => stop.routeId);
     state.set({
       loaded: server.loaded.get(),
       today: today.get(),
-      routes: reviseRoutes(stops),
+      routes: [...server.routes().values()]
+        .sort(byDateThenName)
+        .map(held => reviseRoute(held, byRoute.get(held.id) ?? [])),
       stops,
     });
+  }
+
+  /** A step moves no stop between routes, so a tap leaves the other routes alone. */
+  function publishSteps(stopIds: string[]): void {
+    const stops = reviseStops(stopIds);
+    const touched = new Set(stopIds.map(id => stops[id]?.routeId));
+    const routes = state.get().routes.map(shown => {
+      const held = touched.has(shown.id) && server.routes().get(shown.id);
+      return held ? reviseRoute(held, stopsOf(shown, stops)) : shown;
+    });
+    state.set({...state.get(), routes, stops});
   }
 
   publish([...server.stops().keys()]);
   server.saved.subscribe(publish);
   steps.turnover.subscribe(actions =>
-    publish(actions.map(({payload}) => payload.stopId)),
+    publishSteps(actions.map(({payload}) => payload.stopId)),
   );
   [starts.waiting, server.loaded, today].forEach(source =>
     source.subscribe(() => publish([])),
