@@ -35,7 +35,10 @@ function onEmulators(name) {
     ...shared,
     displayName: name,
     testMatch: [`<rootDir>/tests/${name}/**/*.test.ts`],
-    setupFiles: ['<rootDir>/tests/support/useEmulators.ts'],
+    setupFiles: [
+      '<rootDir>/tests/support/useEmulators.ts',
+      '<rootDir>/tests/support/phone/wire.ts',
+    ],
   };
 }
 

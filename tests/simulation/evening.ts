@@ -14,6 +14,10 @@ async function drain(scene: Scene) {
   for (const draft of signedDrafts(workspace, scene)) {
     await submit(workspace, scene, draft);
   }
+  // The rest were interrupted.
+  for (const stopId of Object.keys(workspace.proof.state.get().drafts)) {
+    await workspace.proof.discard(stopId);
+  }
   if (!(await world.runUntil(() => status.get().pending === 0))) {
     model.report.violate('stuck', [handset.seat(), status.get()]);
   }

@@ -1,3 +1,4 @@
+import '../support/phone/wire';
 import {randomInt} from 'node:crypto';
 import {Command, InvalidArgumentError} from 'commander';
 import {runCommand} from '../../dev/stack/lifetime';

@@ -5,7 +5,7 @@ import {httpsCallable, type Functions} from 'firebase/functions';
 import {CodedError} from '../../lib/codedError';
 import type {Backend} from '../ports/backend';
 import {createAuthentication, signedInAs} from './authentication';
-import {checkCommitReplies} from './commitReplies';
+import {refusePortalReplies} from './portalReplies';
 import {createDocuments} from './documents';
 import {createListeners} from './listeners';
 
@@ -26,7 +26,7 @@ export function createBackend({
   // By default a failed request is logged whole, with its patient data.
   lite.setLogLevel('silent');
   live.setLogLevel('silent');
-  checkCommitReplies();
+  refusePortalReplies();
   return {
     auth: createAuthentication(auth),
     listeners: createListeners(openLiveStore),

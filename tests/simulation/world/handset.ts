@@ -101,11 +101,13 @@ export async function createHandset(
     },
   });
 
-  /** Only a full disk is a reason to refuse what a driver does. */
+  /** Only a full disk, or a session that has just ended, is a reason to refuse what a driver does. */
   async function attempt(work: () => Promise<unknown>): Promise<Ending> {
     const faultsBefore = report.faults.length;
     const refused = (error: unknown) =>
-      phone.disk.full || report.faults.includes('full disk', faultsBefore)
+      !isOpen() ||
+      phone.disk.full ||
+      report.faults.includes('full disk', faultsBefore)
         ? ('refused' as const)
         : Promise.reject(error);
     return Promise.race([

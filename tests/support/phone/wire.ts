@@ -6,6 +6,11 @@ export type Wire = (forward: () => Promise<Response>) => Promise<Response>;
 const wires = new AsyncLocalStorage<Wire>();
 const direct = globalThis.fetch;
 
+// On a phone Auth looks `fetch` up for each request. Its Node build keeps the one that it finds when
+// it loads, so this file must load first.
+globalThis.fetch = (...request) => globalThis.fetch(...request);
+require('firebase/auth');
+
 globalThis.fetch = (...request) => {
   const forward = () => direct(...request);
   return wires.getStore()?.(forward) ?? forward();
