@@ -18,6 +18,8 @@ export async function createNoteService(
   const {clock} = core.ports;
   const table = await loadRowTable<Note>(database, 'notes');
   const byStop = createSignal<Record<string, NoteView[]>>({});
+  // A note can leave the phone with its stop while the driver is editing it.
+  const lastSeen = new Map<string, Note>();
   const pathOf = (note: Note): string =>
     paths.own(identity.driverId, 'notes', note.id);
 
@@ -81,7 +83,9 @@ export async function createNoteService(
   }
 
   function publish(): void {
-    const shown = [...latest().values()]
+    const notes = [...latest().values()];
+    notes.forEach(note => lastSeen.set(note.id, note));
+    const shown = notes
       .filter(note => !note.deleted)
       .sort((a, b) => a.createdAt - b.createdAt);
     byStop.set(Object.fromEntries(groupBy(shown, note => note.stopId)));
@@ -93,7 +97,7 @@ export async function createNoteService(
     text: string,
   ): Promise<void> {
     return database.transaction(async tx => {
-      const known = latest().get(id);
+      const known = lastSeen.get(id);
       if (text !== (known?.text ?? '')) {
         const now = clock.now();
         const note = noteSchema.parse({

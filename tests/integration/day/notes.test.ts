@@ -83,3 +83,28 @@ test('a queued note arrives after its stop has gone to another driver', async ()
   ]);
   await eventually(() => expect(notesOn(phone)).toEqual([]));
 });
+
+test('a note can be edited or deleted just after its stop has left the phone', async () => {
+  const {office, driver, stops, phone} = await startWorkday();
+  const {notes, sync} = phone.workspace;
+  const stopId = stops[0].id;
+  await notes.save({id: 'edited', stopId, text: 'Ramp is icy'});
+  await notes.save({id: 'removed', stopId, text: 'Wrong stop'});
+  await phone.drained();
+  await office.reassignStop(
+    stops[0],
+    await office.addRoute(await office.addDriver()),
+  );
+  await sync.syncNow();
+  await eventually(() => expect(notesOn(phone)).toEqual([]));
+
+  phone.clock.jump(MINUTE);
+  await notes.save({id: 'edited', stopId, text: 'Ramp is salted'});
+  await notes.remove('removed');
+  await sync.syncNow();
+
+  expect(await office.held.notes(driver)).toMatchObject([
+    {text: 'Ramp is salted'},
+    {deleted: true},
+  ]);
+});
