@@ -389,7 +389,8 @@ service cloud.firestore {
             && exists(/databases/$(database)/documents/drivers/$(driverId)/threads/$(message.threadId));
         }
 
-        // Dispatch's messages to this driver are in this collection too.
+        // Dispatch's messages to this driver are in this collection too. Of two phones' edits, the
+        // later wins whichever arrives first.
         function editsOwnMessage(before, after) {
           return isActiveDriver(driverId)
             && before.senderId == driverId
@@ -397,7 +398,8 @@ service cloud.firestore {
               'text', 'originalText', 'translatedTo', 'translationDisclosed', 'editedAt', 'changedAt'
             ])
             && hasContent(after)
-            && after.editedAt is timestamp;
+            && after.editedAt is timestamp
+            && (before.editedAt == null || after.editedAt > before.editedAt);
         }
 
         allow read: if isActiveDriver(driverId);

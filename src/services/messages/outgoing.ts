@@ -1,4 +1,4 @@
-import {contentOf} from '../../domain/message';
+import {contentOf, messageSchema} from '../../domain/message';
 import {paths} from '../../domain/paths';
 import {newId} from '../../lib/newId';
 import type {Events} from '../../lib/signal';
@@ -25,7 +25,7 @@ interface Outgoing extends Pick<MessageService, 'send' | 'edit'> {
 }
 
 export function createOutgoing(
-  {identity, ports: {clock}, database, queue}: Core,
+  {identity, ports: {clock}, database, documents, queue}: Core,
   mailbox: Mailbox,
 ): Outgoing {
   const {driverId} = identity;
@@ -84,6 +84,15 @@ export function createOutgoing(
         stamp: ['changedAt'],
       },
     ],
+    // The driver may have edited it since, on another phone.
+    async diagnose({payload}) {
+      const held = messageSchema
+        .nullable()
+        .parse(await documents.read(pathOf(payload)));
+      return (held?.editedAt ?? 0) >= payload.editedAt
+        ? 'superseded'
+        : 'unexplained';
+    },
   });
 
   const unsent = (): UnsentMessage[] => [

@@ -1,5 +1,5 @@
 import {HOUR} from '../../../src/domain/time';
-import {eventually} from '../../support/phone';
+import {createPhone, eventually} from '../../support/phone';
 import {never} from '../../support/phone/link';
 import {plain, startMessaging} from './messaging';
 
@@ -220,4 +220,25 @@ test('a message that the server keeps refusing shows as failed, and holds up no 
     {id: shown()[0].failedActionId},
   ]);
   expect(await held()).toMatchObject([{text: 'Found'}]);
+});
+
+test('of two phones’ edits the later wins, though it arrived first', async () => {
+  const {driver, phone, service, send, shown, texts, held} =
+    await startMessaging();
+  await send('Original');
+  await phone.drained();
+  const [{id}] = shown();
+  const other = await createPhone();
+  await (await other.signIn(driver)).sync.syncNow();
+  phone.setNetwork('offline');
+  await service().edit(id, plain('Earlier edit'));
+  other.clock.jump(HOUR);
+  await other.workspace.messages.edit(id, plain('Later edit'));
+  await other.drained();
+
+  phone.setNetwork('online');
+  await phone.drained();
+
+  expect(await held()).toMatchObject([{text: 'Later edit'}]);
+  await eventually(() => expect(texts()).toEqual(['Later edit']));
 });

@@ -76,6 +76,12 @@ export const messages: Case[] = [
   ...Object.entries(BAD_EDITS).map(([what, change]) =>
     refuses(`an edit ${what}`, update(sent, {...EDIT, ...change}), [sent]),
   ),
+  allows('an edit of an earlier edit', update(sent, EDIT), [
+    but(sent, {editedAt: NOON}),
+  ]),
+  refuses('an edit that is no later than the last', update(sent, EDIT), [
+    but(sent, {editedAt: EDIT.editedAt}),
+  ]),
   refuses('an edit of a message whose sender is dispatch', update(sent, EDIT), [
     but(sent, {senderId: DISPATCHER, senderRole: 'dispatch'}),
   ]),
