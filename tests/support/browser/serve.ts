@@ -37,4 +37,4 @@ async function serve() {
   await preview(config);
 }
 
-serve();
+export const served = serve();
