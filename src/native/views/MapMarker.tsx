@@ -1,5 +1,5 @@
 import {useRef, type ComponentRef, type ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {Marker} from 'react-native-maps';
 import {Text} from '../../Components';
 import {RADIUS, SIZE} from '../../constant/tokens';
