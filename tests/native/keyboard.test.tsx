@@ -67,7 +67,8 @@ test('only the area that holds the field scrolls to it', async () => {
   const at = (top: number) => ({
     measureInWindow: report => report(0, top, 390, 50),
   });
-  jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValue(at(850));
+  const field = at(850);
+  jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValue(field);
   jest.mocked(ScrollView.prototype.getNativeScrollRef).mockReturnValue(at(0));
   renderSignedIn(
     <ScrollArea>
@@ -79,7 +80,10 @@ test('only the area that holds the field scrolls to it', async () => {
   );
   await layOut('sheet');
 
-  fireEvent(screen.getByLabelText('Note'), 'focus', {stopPropagation() {}});
+  fireEvent(screen.getByLabelText('Note'), 'focus', {
+    target: field,
+    stopPropagation() {},
+  });
   await showKeyboard(300);
 
   const {calls, contexts} = jest.mocked(ScrollView.prototype.scrollTo).mock;
