@@ -27,10 +27,19 @@ function facts(sheet: Sheet, entries: Record<string, string | null>): void {
   }
 }
 
-function pictureOf({data, intact, sha256}: ProofFile, name: string): Picture {
+function pictureOf(
+  {data, intact, sha256}: ProofFile,
+  name: string,
+  failed: Buffer[],
+): Picture {
+  const fault = !intact
+    ? ': DAMAGED, so not shown'
+    : failed.includes(data)
+      ? ': not a readable picture'
+      : '';
   return {
-    data: intact ? data : null,
-    caption: `${name}${intact ? '' : ': DAMAGED, so not shown'}. SHA-256:\n${sha256}`,
+    data: fault ? null : data,
+    caption: `${name}${fault}. SHA-256:\n${sha256}`,
   };
 }
 
@@ -114,12 +123,11 @@ function drawTrail(
   });
 }
 
-export function renderProof({
-  completion,
-  files,
-  review,
-  unreadable,
-}: Proof): Promise<Buffer> {
+export function renderProof(
+  proof: Proof,
+  failed: Buffer[] = [],
+): Promise<Buffer> {
+  const {completion, files, review, unreadable} = proof;
   const title = !completion
     ? 'Unreadable proof'
     : completion.record.taskType === 'pickup'
@@ -149,7 +157,7 @@ export function renderProof({
   sheet.pictures(
     files
       .filter(({kind}) => kind === 'signature')
-      .map(file => pictureOf(file, 'Signature')),
+      .map(file => pictureOf(file, 'Signature', failed)),
     HEIGHTS.signature,
   );
   if (completion) {
@@ -159,11 +167,17 @@ export function renderProof({
   const photos = files
     .filter(({kind}) => kind === 'photo')
     .map((file, index) =>
-      pictureOf(file, `Photo ${index + 1}, from the ${file.origin ?? 'phone'}`),
+      pictureOf(
+        file,
+        `Photo ${index + 1}, from the ${file.origin ?? 'phone'}`,
+        failed,
+      ),
     );
   if (photos.length > 0) {
     sheet.heading('Photos', HEIGHTS.photo + 40);
     chunk(photos, 2).forEach(pair => sheet.pictures(pair, HEIGHTS.photo));
   }
-  return sheet.finish(`${title} ${review.completionId}`);
+  return sheet.failedPictures.length > 0
+    ? renderProof(proof, [...failed, ...sheet.failedPictures])
+    : sheet.finish(`${title} ${review.completionId}`);
 }

@@ -29,6 +29,8 @@ export interface Picture {
 
 /** Letter pages that fill from the top down. */
 export class Sheet {
+  /** PDFKit never finishes a file in which a picture failed, so a sheet with any must be drawn again. */
+  readonly failedPictures: Buffer[] = [];
   private readonly pdf: PDFKit.PDFDocument;
   private readonly width: number;
 
@@ -82,25 +84,29 @@ export class Sheet {
     const {pdf} = this;
     const top = this.makeRoom(height + 36);
     const width = this.width / 2 - GAP;
-    const captions = pictures.map(({data, caption}, index) => {
+    pictures.forEach(({data}, index) => {
       const left = MARGIN + (index * this.width) / 2;
       pdf.rect(left, top, width, height).lineWidth(0.5).stroke(INK.rule);
-      try {
-        if (data) {
+      if (data) {
+        try {
           pdf.image(data, left + 1, top + 1, {
             fit: [width - 2, height - 2],
             align: 'center',
             valign: 'center',
           });
+        } catch {
+          this.failedPictures.push(data);
         }
-        return caption;
-      } catch {
-        return `Not a readable picture. ${caption}`;
       }
     });
     pdf.y = top + height + 4;
     this.row(
-      captions.map(text => ({text, share: 0.5, size: 6, color: INK.muted})),
+      pictures.map(({caption}) => ({
+        text: caption,
+        share: 0.5,
+        size: 6,
+        color: INK.muted,
+      })),
     );
   }
 

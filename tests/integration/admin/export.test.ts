@@ -1,7 +1,9 @@
+import {hashBytes} from '../../../src/domain/media';
 import {paths} from '../../../src/domain/paths';
 import {createScratchFolder, readExport, runAdmin} from '../../support/admin';
 import {completeStop} from '../../support/completeStop';
 import {startWorkday} from '../../support/workday';
+import {storeProof} from '../server/proofFixture';
 
 const scratch = createScratchFolder();
 afterAll(scratch.remove);
@@ -93,5 +95,31 @@ test('one changed byte of a stored photo is reported', async () => {
   expect(stderr).toContain(`Damaged: ${proofs[0].file}`);
   expect(proofs).toMatchObject([
     {flags: 'media_damaged', text: expect.stringContaining('Media damaged')},
+  ]);
+});
+
+test('a signature that matches its hash but cannot be drawn does not stop the export', async () => {
+  const workday = await startWorkday({stops: 1});
+  const {office, driver, stops} = workday;
+  // A sound header for one pixel with transparency, then pixel data that does not inflate.
+  const data = Buffer.from(
+    '89504e470d0a1a0a' +
+      '0000000d49484452000000010000000108060000001f15c489' +
+      '0000000249444154ffff00000000' +
+      '0000000049454e44ae426082',
+    'hex',
+  );
+  await office.desk.db
+    .doc(`${paths.chunks(driver.id, 'broken')}/0`)
+    .set({data});
+  const signature = {
+    id: 'broken',
+    bytes: data.length,
+    sha256: hashBytes(Uint8Array.from(data)),
+  };
+  await storeProof(office, stops[0], {tamper: {signature}});
+
+  expect((await exportDay(workday)).proofs).toMatchObject([
+    {text: expect.stringContaining('Signature: not a readable picture')},
   ]);
 });
