@@ -2,7 +2,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {TONES, type Tone} from '../constant/palette';
 import {RADIUS, SPACE} from '../constant/tokens';
-import {useAnnouncement, usePalette} from '../hooks';
+import {useAnnouncement, usePalette, useRoom} from '../hooks';
 import {Icon, type IconName} from './Icon';
 import {Column, Row, Split} from './Layout';
 import {Text} from './Text';
@@ -37,6 +37,7 @@ export function Banner({
   children,
 }: Props): ReactElement {
   const {colors} = usePalette();
+  const {narrow} = useRoom();
   const {ink, fill} = TONES[tone];
   useAnnouncement(announce ? text : null);
   const button = action && (
@@ -48,9 +49,9 @@ export function Banner({
   );
   return (
     <Row style={[styles.banner, {backgroundColor: colors[fill]}]}>
-      <Icon name={icon} color={ink} />
+      {!narrow && <Icon name={icon} color={ink} />}
       <Column grow>
-        <Split aside={button}>
+        <Split least={164} aside={button}>
           {title ? (
             <Text variant="strong" color={ink}>
               {title}

@@ -85,6 +85,6 @@ const styles = StyleSheet.create({
   },
   filled: {paddingHorizontal: SPACE.md},
   main: {minHeight: SIZE.mainAction},
-  grow: {flexGrow: 1, minWidth: '45%'},
+  grow: {flexGrow: 1, alignSelf: 'stretch', minWidth: '45%'},
   label: {flexShrink: 1},
 });

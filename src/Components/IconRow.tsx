@@ -2,6 +2,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import type {ColorName, Tone} from '../constant/palette';
 import {SPACE} from '../constant/tokens';
+import {useRoom} from '../hooks';
 import {IconDisc} from './Disc';
 import {Icon, type IconName} from './Icon';
 import {Column, Row, Split} from './Layout';
@@ -32,11 +33,12 @@ export function IconRow({
   onPress,
   chevron = onPress !== undefined,
 }: Props): ReactElement {
+  const {narrow} = useRoom();
   const row = (
     <Row gap="md" style={styles.row}>
-      <IconDisc icon={icon} tone={tone} />
+      {!narrow && <IconDisc icon={icon} tone={tone} />}
       <Column grow>
-        <Split aside={trailing}>
+        <Split least={detail ? undefined : 'unwrapped'} aside={trailing}>
           <Text variant="strong" color={titleColor}>
             {title}
           </Text>

@@ -42,22 +42,24 @@ export function Row({
   );
 }
 
-const NARROWEST_TEXT = 116;
+interface SplitProps {
+  children: ReactNode;
+  aside?: ReactNode;
+  /** The least room that the text keeps: in points at the usual text size, or all that its lines need. */
+  least?: number | 'unwrapped';
+}
 
 /** Text with something beside it, which drops below when the text would be squeezed. */
 export function Split({
   children,
   aside,
-}: {
-  children: ReactNode;
-  aside?: ReactNode;
-}): ReactElement {
+  least = 116,
+}: SplitProps): ReactElement {
   const {fontScale} = useWindowDimensions();
+  const flexBasis = least === 'unwrapped' ? 'auto' : least * fontScale;
   return (
     <View style={[styles.row, styles.wrap, styles.split]}>
-      <View style={[styles.main, {flexBasis: NARROWEST_TEXT * fontScale}]}>
-        {children}
-      </View>
+      <View style={[styles.main, {flexBasis}]}>{children}</View>
       {aside ? <View style={styles.aside}>{aside}</View> : null}
     </View>
   );

@@ -3,18 +3,17 @@ import type {ReactElement, ReactNode, RefObject} from 'react';
 import {View, type ScrollView, type ScrollViewProps} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {SIZE, SPACE} from '../constant/tokens';
-import {themedStyles, useSignal} from '../hooks';
+import {themedStyles, useRoom, useSignal} from '../hooks';
 import {Header, type HeaderProps} from './Header';
 import {KeyboardRoom} from './KeyboardRoom';
 import {Column} from './Layout';
 import {overlaysClosed} from './overlayTurns';
+import {ReadingArea} from './ReadingArea';
 import {ScrollArea} from './ScrollArea';
 import {TapGuard} from './TapGuard';
+import {useToastFloor} from './toastFloor';
 
-interface Props
-  extends
-    HeaderProps,
-    Pick<ScrollViewProps, 'refreshControl' | 'scrollEnabled'> {
+interface Props extends HeaderProps, Pick<ScrollViewProps, 'refreshControl'> {
   children: ReactNode;
   /** Pinned under the thumb, and above the keyboard. */
   footer?: ReactNode;
@@ -22,6 +21,8 @@ interface Props
   footerKey?: string;
   /** False for content that scrolls by itself, which then also gets no gutter. */
   scroll?: boolean;
+  /** For words that someone agrees to: says when more of them lie below. */
+  reading?: boolean;
   scrollRef?: RefObject<ScrollView | null>;
 }
 
@@ -36,7 +37,7 @@ export function Screen({
   footerKey,
   scroll = true,
   scrollRef,
-  scrollEnabled,
+  reading,
   refreshControl,
   ...header
 }: Props): ReactElement {
@@ -44,6 +45,32 @@ export function Screen({
   const insets = useSafeAreaInsets();
   // On a tab, the tab bar keeps clear of the home bar.
   const homeBar = header.back ? insets.bottom : 0;
+  const onLayout = useToastFloor();
+  // Pinned as well as the footer, the header would leave a slit for the content.
+  const headerScrolls = useRoom().short && scroll;
+  const area = {
+    refreshControl,
+    contentContainerStyle: [
+      styles.content,
+      {paddingBottom: SPACE.lg + (footer ? 0 : homeBar)},
+    ],
+    children: (
+      <>
+        {headerScrolls && (
+          <View style={styles.header}>
+            <Header {...header} />
+          </View>
+        )}
+        {children}
+      </>
+    ),
+  };
+  const scrolling = reading ? (
+    <ReadingArea {...area} />
+  ) : (
+    <ScrollArea {...area} ref={scrollRef} />
+  );
+
   return (
     <KeyboardRoom
       style={[
@@ -54,22 +81,10 @@ export function Screen({
           paddingRight: insets.right,
         },
       ]}>
-      <Header {...header} />
-      {scroll ? (
-        <ScrollArea
-          ref={scrollRef}
-          style={styles.body}
-          scrollEnabled={scrollEnabled}
-          refreshControl={refreshControl}
-          contentContainerStyle={[
-            styles.content,
-            {paddingBottom: SPACE.lg + (footer ? 0 : homeBar)},
-          ]}>
-          {children}
-        </ScrollArea>
-      ) : (
-        <Column grow>{children}</Column>
-      )}
+      {!headerScrolls && <Header {...header} />}
+      <Column grow onLayout={onLayout}>
+        {scroll ? scrolling : children}
+      </Column>
       {footer ? (
         <View style={[styles.footer, {paddingBottom: SPACE.md + homeBar}]}>
           {footer}
@@ -82,8 +97,11 @@ export function Screen({
 
 const useStyles = themedStyles(colors => ({
   screen: {flex: 1, backgroundColor: colors.background},
-  // It starts from no height, so that long content never squeezes the footer.
-  body: {flex: 1},
+  header: {
+    marginHorizontal: -SPACE.lg,
+    marginTop: -SPACE.xs,
+    marginBottom: -SPACE.sm,
+  },
   content: {
     flexGrow: 1,
     gap: SPACE.md,

@@ -10,7 +10,7 @@ export function SectionTitle({
   trailing?: ReactNode;
 }): ReactElement {
   return (
-    <Split aside={trailing}>
+    <Split least="unwrapped" aside={trailing}>
       <Text role="heading" variant="strong">
         {title}
       </Text>

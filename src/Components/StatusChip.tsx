@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, type StyleProp, type ViewStyle} from 'react-native';
 import {TONES, type Tone} from '../constant/palette';
 import {RADIUS, SPACE} from '../constant/tokens';
 import {usePalette} from '../hooks';
@@ -13,6 +13,7 @@ interface Props {
   icon?: IconName;
   /** Taller, for a chip that can be tapped. */
   roomy?: boolean;
+  style?: StyleProp<ViewStyle>;
 }
 
 export function StatusChip({
@@ -20,6 +21,7 @@ export function StatusChip({
   tone = 'neutral',
   icon,
   roomy,
+  style,
 }: Props): ReactElement {
   const {colors} = usePalette();
   const {ink, fill} = TONES[tone];
@@ -30,6 +32,7 @@ export function StatusChip({
         styles.chip,
         roomy && styles.roomy,
         {backgroundColor: colors[fill]},
+        style,
       ]}>
       {icon && <Icon name={icon} size="sm" color={ink} />}
       <Text

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {RADIUS, SIZE, SPACE} from '../constant/tokens';
-import {themedStyles} from '../hooks';
+import {themedStyles, useDependencies} from '../hooks';
 import {Touchable} from './Touchable';
 
 interface Props {
@@ -19,13 +19,18 @@ export function Switch({
   disabled,
 }: Props): ReactElement {
   const styles = useStyles();
+  const {haptics} = useDependencies().ports;
+  const toggle = (): void => {
+    haptics.play('selection');
+    onChange(!value);
+  };
   return (
     <Touchable
       role="switch"
       aria-label={label}
       aria-checked={value}
       disabled={disabled}
-      onPress={() => onChange(!value)}>
+      onPress={toggle}>
       <View style={[styles.track, value && styles.on]}>
         <View style={styles.thumb} />
       </View>

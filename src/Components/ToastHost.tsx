@@ -1,5 +1,5 @@
 import {useEffect, useState, type ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useReducedMotion} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast, {
@@ -7,17 +7,18 @@ import Toast, {
   type ToastProps,
 } from 'react-native-toast-message';
 import {THEMES, TONES} from '../constant/palette';
-import {RADIUS, SIZE, SPACE} from '../constant/tokens';
+import {RADIUS, SPACE} from '../constant/tokens';
 import {PaletteContext} from '../context/contexts';
 import {SECOND} from '../domain/time';
-import {usePalette} from '../hooks';
+import {usePalette, useSignal} from '../hooks';
 import {repeatToast, type ToastTone} from '../hooks/toast';
 import {TONE_ICONS} from './Banner';
 import {Icon} from './Icon';
 import {Row} from './Layout';
 import {Text} from './Text';
+import {toastFloor} from './toastFloor';
 
-/** In the opposite theme's colours, so that it stands out from any banner beneath it. */
+/** In the opposite theme's colours, so that it stands out from whatever is beneath it. */
 function Pill({tone, text}: {tone: ToastTone; text?: string}): ReactElement {
   const opposite = usePalette().dark ? THEMES.light : THEMES.dark;
   return (
@@ -44,20 +45,29 @@ const PILLS: Record<ToastTone, ToastConfig[string]> = {
   danger: pill('danger'),
 };
 
-/** Draws what `showToast` shows, just under the header. */
-export function ToastHost(
-  events: Pick<ToastProps, 'onShow' | 'onHide'>,
-): ReactElement {
+/** At the top unless told otherwise, where a dimmed screen has nothing to read. */
+function Toasts(props: ToastProps): ReactElement {
   const {top} = useSafeAreaInsets();
   const still = useReducedMotion();
   return (
     <Toast
-      {...events}
+      {...props}
       config={PILLS}
-      topOffset={top + SIZE.target + SPACE.lg}
+      topOffset={top + SPACE.sm}
       visibilityTime={5 * SECOND}
       animationConfig={still ? {type: 'timing', duration: 0} : undefined}
     />
+  );
+}
+
+/** Draws what `showToast` shows, clear of a screen's banners above and of its main action below. */
+export function ToastHost(): ReactElement {
+  const floor = useSignal(toastFloor);
+  const {bottom} = useSafeAreaInsets();
+  return (
+    <View style={[styles.room, {bottom, maxHeight: floor}]}>
+      <Toasts position="bottom" bottomOffset={SPACE.md} avoidKeyboard={false} />
+    </View>
   );
 }
 
@@ -73,7 +83,7 @@ export function ModalToastHost(): ReactElement {
     [toast],
   );
   return (
-    <ToastHost
+    <Toasts
       onShow={() => (toast.up = true)}
       onHide={() => (toast.up = false)}
     />
@@ -81,6 +91,13 @@ export function ModalToastHost(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  room: {
+    position: 'absolute',
+    top: 0,
+    width: '100%',
+    overflow: 'hidden',
+    pointerEvents: 'box-none',
+  },
   pill: {
     maxWidth: '92%',
     paddingHorizontal: SPACE.lg,

@@ -2,7 +2,14 @@ import {useEffect, useMemo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Provider} from 'react-redux';
 import {WorkspaceContext} from '../context/contexts';
-import {showToast, useDependencies, useSignal, useWorkspace} from '../hooks';
+import {
+  showToast,
+  useAnnouncement,
+  useAppSelector,
+  useDependencies,
+  useSignal,
+  useWorkspace,
+} from '../hooks';
 import {createStore, mirror} from '../redux/store';
 import type {Workspace} from '../services/workspace/types';
 import {Frame} from './Frame';
@@ -23,6 +30,14 @@ function ConflictToasts(): null {
   return null;
 }
 
+/** Spoken from here, as several screens with the banner are mounted at once. */
+function OfflineAnnouncement(): null {
+  const {t} = useTranslation();
+  const online = useAppSelector(state => state.sync.online);
+  useAnnouncement(online ? null : t('common.offline.title'));
+  return null;
+}
+
 export function SignedIn({workspace}: {workspace: Workspace}): ReactElement {
   const store = useMemo(() => createStore(workspace), [workspace]);
   useEffect(() => mirror(workspace, store), [workspace, store]);
@@ -33,6 +48,7 @@ export function SignedIn({workspace}: {workspace: Workspace}): ReactElement {
       <Provider store={store}>
         <Frame locale={language ?? driver.locale} appearance={appearance}>
           <ConflictToasts />
+          <OfflineAnnouncement />
           <SignedInStack />
         </Frame>
       </Provider>

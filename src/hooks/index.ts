@@ -7,6 +7,7 @@ export {useLanguage} from './useLanguage';
 export {useLinks} from './useLinks';
 export {useNow} from './useNow';
 export {themedStyles, usePalette} from './usePalette';
+export {useRoom} from './useRoom';
 export {useSession} from './useSession';
 export {useSignal} from './useSignal';
 export {useTimeFormat} from './useTimeFormat';

@@ -89,6 +89,7 @@ test.describe('with an arrival saved offline', () => {
     await expect(button(page, 'Start over')).toBeHidden();
     await button(page, 'Try again').click();
     await button(page, 'Start over').click();
+    await phone.checkScreen('recovery-erase');
     await button(page, 'Keep the data').click();
     await phone.checkScreen('recovery');
 
@@ -117,6 +118,7 @@ test.describe('with an arrival saved offline', () => {
 
     await expect(shown(page, 'This screen stopped working')).toBeVisible();
     await expect.poll(() => statusAt(office)).toBe('arrived');
+    await phone.checkScreen('recovery-render');
     await mend.evaluate(run => run());
     await button(page, 'Try again').click();
     await expect(shown(page, 'Current stop · 1 of 1')).toBeVisible();
@@ -136,6 +138,7 @@ test('the language follows the driver, and both it and the appearance can be cha
   await phone.checkScreen('account-spanish');
 
   await button(page, 'Idioma Español').click();
+  await phone.checkScreen('language');
   await page.getByRole('radio', {name: 'English'}).click();
   await button(page, 'Appearance System').click();
   await phone.checkScreen('appearance');

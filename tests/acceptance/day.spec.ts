@@ -132,6 +132,12 @@ test('the driver sees what dispatch added, cancelled and took away', async ({
   await phone.checkScreen('today-changes');
   await button(page, 'Got it').click();
   await expect(changes).toBeHidden();
+
+  // Stop 1 has gone, and the others keep the numbers that dispatch knows them by.
+  await expect(shown(page, 'Next stop · 2 of 3')).toBeVisible();
+  await button(page, 'Open stop').click();
+  await expect(shown(page, 'Stop 3')).toBeVisible();
+  await expect(shown(page, '2 of 3 · Route 1')).toBeVisible();
 });
 
 test('the longest route draws only the rows near the screen, and scrolls to its end', async ({

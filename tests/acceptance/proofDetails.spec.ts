@@ -40,7 +40,7 @@ test('a short fitting with a swapped serial, signed in Spanish by family, is rec
   await choice(page, 'Damaged').click();
 
   await button(page, `Check serial: ${OXYGEN.name}`).click();
-  await phone.screenshot('serial-scan');
+  await phone.checkScreen('serial-scan');
   await phone.scan('(01)00812345678901(21)OC5-77777');
   await expect(
     page.getByText('This serial is not the one on the order.'),
@@ -74,6 +74,12 @@ test('a short fitting with a swapped serial, signed in Spanish by family, is rec
   await expect(page.getByText(checklist[0].es)).toBeVisible();
   await expect(page.getByText(checklist[1].es)).toBeHidden();
   const statement = await page.getByText(/^Recibí este equipo/).innerText();
+  for (const part of [
+    page.getByText(statement),
+    page.getByTestId('signature-pad'),
+  ]) {
+    await expect(part).toBeInViewport({ratio: 0.99});
+  }
   await phone.checkScreen('signing-spanish');
   await phone.sign();
   await button(page, 'Listo').click();
@@ -151,6 +157,7 @@ test('a pickup asks about unchecked items and their condition, and a later chang
   await expect(
     page.getByText('Enter a whole number from 0 to 4.'),
   ).toBeVisible();
+  await phone.checkScreen('quantity');
   await page.getByRole('textbox', {name: 'Quantity'}).fill('2');
   await button(page, 'Save').click();
   await expect(signaturePicture(page)).toBeHidden();
@@ -216,7 +223,7 @@ test('a signed form that was left unsubmitted is offered on Today, even after di
 
   await phone.restart();
   await expect(page.getByText('Signed, not submitted')).toBeVisible();
-  await phone.screenshot('today-unsubmitted');
+  await phone.checkScreen('today-unsubmitted');
   await button(page, 'Finish').click();
   await expect(
     page.getByText('This stop changed after it was signed.'),

@@ -102,6 +102,7 @@ test('acceptance 9: signing out stops the pings and clears the local data', asyn
   expect((await phone.stored()).databases).toHaveLength(1);
 
   await button(page, 'Sign out').click();
+  await phone.checkScreen('sign-out');
   await button(page.getByRole('dialog'), 'Sign out').click();
 
   await expect(page.getByRole('textbox', {name: 'Work email'})).toBeVisible();

@@ -155,6 +155,7 @@ test('a note survives a restart half typed, and can be edited and deleted', asyn
   await phone.checkScreen('stop-note');
 
   await button(page, 'Delete note').click();
+  await phone.checkScreen('note-delete');
   await button(page, 'Delete').click();
   await expect(shown(page, /No notes yet/)).toBeVisible();
   await expect.poll(held).toMatchObject([{text: '', deleted: true}]);

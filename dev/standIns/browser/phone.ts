@@ -7,11 +7,13 @@ import {createDevice, type Device} from '../device';
 import {keychainPersistence} from '../tokenPersistence';
 import {BarcodeCamera} from './BarcodeCamera';
 import {withExpiry} from './expiry';
+import {scaleText} from './largeText';
 import {localStore} from './localStore';
 import {createNetwork} from './network';
 import {createPhotoSource} from './photoSource';
 import {RouteMap} from './RouteMap';
 import {SignaturePad} from './SignaturePad';
+import {toggleOnSpace} from './spaceKey';
 import {createBrowserSqlDriver} from './sqlDriver';
 import {showHandOffs} from './handOffs';
 
@@ -60,6 +62,8 @@ export function createBrowserPhone(): {
   // Every Firebase SDK sends through `fetch`, the listeners' stream included.
   window.fetch = session.fetch;
   showHandOffs(device);
+  toggleOnSpace();
+  scaleText(Number(new URLSearchParams(location.search).get('text') ?? 1));
   const sql = createBrowserSqlDriver();
 
   return {

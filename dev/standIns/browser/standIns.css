@@ -1,3 +1,11 @@
+/* The system's text size. As on a phone, icons and the tab bar keep their size. */
+[dir='auto']:not(input, textarea, [style*='Ionicons'], [role='tab'] *) {
+  zoom: var(--text-scale);
+}
+:is(input, textarea)[dir='auto']:not([autocomplete='one-time-code']) {
+  font-size: calc(16px * var(--text-scale));
+}
+
 .stand-in {
   position: absolute;
   inset: 0;

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {Checkbox, Column, Split, Text} from '../../Components';
+import {Checkbox, Row, Split, Text} from '../../Components';
 import {SPACE} from '../../constant/tokens';
 import {describeItem} from '../Proof/describeItem';
 import {SerialButton} from './SerialButton';
@@ -25,9 +25,10 @@ export function ItemRow({draft, item}: ItemProps): ReactElement {
   ) : (
     remarks
   );
-  const controls = (
-    <Column style={styles.controls}>
-      {item.quantity > 1 &&
+  const counted = item.quantity > 1;
+  const controls = (counted || item.serial !== null) && (
+    <Row wrap style={styles.controls}>
+      {counted &&
         (answer.quantity === null ? (
           <Text variant="strong">{`× ${item.quantity}`}</Text>
         ) : (
@@ -45,10 +46,10 @@ export function ItemRow({draft, item}: ItemProps): ReactElement {
           onChange={actual => change({serial: actual})}
         />
       )}
-    </Column>
+    </Row>
   );
   return (
-    <Split aside={controls}>
+    <Split least="unwrapped" aside={controls}>
       <Checkbox
         label={item.name}
         detail={detail}
@@ -60,5 +61,5 @@ export function ItemRow({draft, item}: ItemProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  controls: {alignItems: 'flex-end', paddingVertical: SPACE.xs},
+  controls: {paddingVertical: SPACE.xs},
 });

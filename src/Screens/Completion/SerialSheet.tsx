@@ -50,6 +50,8 @@ export function SerialSheet({
     setTyped(serial);
     setError(null);
     if (serial === '' || excess > 0) {
+      // Puts the camera away, which on a small phone hides the field and its error.
+      setStep('type');
       setError(
         excess > 0
           ? t('common.tooLong', {count: excess})
@@ -140,7 +142,7 @@ function SerialLine({
   serial: string;
 }): ReactElement {
   return (
-    <Split aside={<Text variant="mono">{serial}</Text>}>
+    <Split least="unwrapped" aside={<Text variant="mono">{serial}</Text>}>
       <Text color="muted">{label}</Text>
     </Split>
   );

@@ -9,7 +9,7 @@ export function Stepper({item, value, onChange}: QuantityProps): ReactElement {
   const [typing, setTyping] = useState(false);
   const {name, quantity} = item;
   return (
-    <Row gap="xs">
+    <Row gap="none">
       <IconButton
         variant="soft"
         icon="remove"

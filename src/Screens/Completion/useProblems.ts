@@ -1,6 +1,7 @@
 import {useRef, useState, type RefCallback, type RefObject} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, type ScrollView, type View} from 'react-native';
+import {useReducedMotion} from 'react-native-reanimated';
 import {
   findProblems,
   findSigningProblems,
@@ -37,6 +38,7 @@ export interface SectionProps {
 export function useProblems(draft: Draft): Problems {
   const {t} = useTranslation();
   const {haptics} = useDependencies().ports;
+  const animated = !useReducedMotion();
   const [blocked, setBlocked] = useState<Step | null>(null);
   const scrollRef = useRef<ScrollView>(null);
   const sections = useRef<Partial<Record<FormSection, View | null>>>({});
@@ -58,7 +60,7 @@ export function useProblems(draft: Draft): Problems {
       if (first) {
         haptics.play('warning');
         sections.current[first.section]?.measure((_, y) =>
-          scrollRef.current?.scrollTo({y}),
+          scrollRef.current?.scrollTo({y, animated}),
         );
       }
       return !first;

@@ -7,6 +7,7 @@ import {
 } from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, View} from 'react-native';
+import {useReducedMotion} from 'react-native-reanimated';
 import {Banner, Button, Spinner} from '../../Components';
 import {SIZE, SPACE} from '../../constant/tokens';
 import {useDependencies, useSignal, useWorkspace} from '../../hooks';
@@ -38,6 +39,7 @@ function MessageListView({
   const {markRead} = useWorkspace().messages;
   const dayName = useDayName();
   const earlier = useEarlier();
+  const animated = !useReducedMotion();
   const [atLatest, setAtLatest] = useState(true);
   const [firstUnreadId] = useState(
     () => messages.filter(({delivery}) => delivery === null)[unread - 1]?.id,
@@ -120,7 +122,9 @@ function MessageListView({
                 ? t('messages.unread', {count: unread})
                 : t('messages.latest')
             }
-            onPress={() => listRef.current?.scrollToOffset({offset: 0})}
+            onPress={() =>
+              listRef.current?.scrollToOffset({offset: 0, animated})
+            }
           />
         </View>
       )}

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
-import {ChoiceChip} from '../../Components';
+import {StatusChip, Touchable} from '../../Components';
 import {SPACE} from '../../constant/tokens';
 
 /** A tap fills the composer and sends nothing, so a bump in the van does no harm. */
@@ -22,7 +22,9 @@ export function QuickReplies({
       style={styles.strip}
       contentContainerStyle={styles.chips}>
       {replies.map(reply => (
-        <ChoiceChip key={reply} label={reply} onPress={() => onChoose(reply)} />
+        <Touchable key={reply} role="button" onPress={() => onChoose(reply)}>
+          <StatusChip roomy tone="info" label={reply} />
+        </Touchable>
       ))}
     </ScrollView>
   );

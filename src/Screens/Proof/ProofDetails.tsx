@@ -6,7 +6,7 @@ import {useAppSelector, useTimeFormat, useWorkspace} from '../../hooks';
 import {PhotoTile} from './PhotoTile';
 import {SendingChip} from './SendingChip';
 import {SignaturePicture} from './SignaturePicture';
-import {SignedTerms} from './SignedTerms';
+import {SignedOrder, Statement} from './SignedTerms';
 import {SignerLine} from './SignerLine';
 
 export function ProofDetails({
@@ -37,7 +37,8 @@ export function ProofDetails({
           action={{label: t('common.retry'), onPress: sync.syncNow}}
         />
       )}
-      <SignedTerms terms={record} date={record.localDate} />
+      <Statement terms={record} />
+      <SignedOrder terms={record} date={record.localDate} />
       <Card>
         <SignaturePicture file={signature} record={record} />
         <Column>

@@ -6,7 +6,7 @@ import {useState, type ReactElement} from 'react';
 import {View} from 'react-native';
 import {Column} from '../../Components';
 import {RADIUS} from '../../constant/tokens';
-import {themedStyles} from '../../hooks';
+import {themedStyles, useRoom} from '../../hooks';
 import {Grip, RaisedContext} from './Grip';
 import {StopMap, type StopMapProps} from './StopMap';
 import type {StopList} from './useStopList';
@@ -24,7 +24,9 @@ export function MapWithSheet({
   ...map
 }: StopMapProps & {list: StopList}): ReactElement {
   const [height, setHeight] = useState(0);
-  const [raised, setRaised] = useState(false);
+  // In large type, a lowered sheet would not hold one stop.
+  const startsRaised = useRoom().narrow;
+  const [raised, setRaised] = useState(startsRaised);
   const lowered = (height * LOWERED_PERCENT) / 100;
   // A lowered sheet hangs below the screen, and a screen reader scrolls it without raising it.
   const overhang = {height: raised ? 0 : height - lowered};
@@ -34,6 +36,7 @@ export function MapWithSheet({
       <RaisedContext value={raised}>
         <BottomSheet
           snapPoints={SNAP_POINTS}
+          index={startsRaised ? 1 : 0}
           enableDynamicSizing={false}
           animateOnMount={false}
           // Otherwise a screen reader takes the whole sheet for one control.

@@ -58,7 +58,7 @@ export function ConsentScreen({
   );
 
   return (
-    <Screen back footer={fits && answers}>
+    <Screen back reading footer={fits && answers}>
       <Column gap="lg">
         {fits && <IconDisc icon="location" tone="info" size="lg" />}
         <Text role="heading" variant="title">

@@ -2,7 +2,14 @@ import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StatusBar, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {KeyboardRoom, Mark, ScrollArea, Text} from '../../Components';
+import {
+  Column,
+  KeyboardRoom,
+  Mark,
+  ScrollArea,
+  Text,
+  useToastFloor,
+} from '../../Components';
 import {LARGEST_SCALE, RADIUS, SIZE, SPACE} from '../../constant/tokens';
 import {themedStyles} from '../../hooks';
 
@@ -15,32 +22,35 @@ interface Props {
 export function HeroLayout({title, children}: Props): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
+  const onLayout = useToastFloor();
   const {top, bottom} = useSafeAreaInsets();
   return (
     <KeyboardRoom style={[styles.screen, {paddingTop: top}]}>
       <StatusBar barStyle="light-content" />
-      <ScrollArea
-        bounces={false}
-        clearance={2 * SIZE.mainAction}
-        contentContainerStyle={styles.content}>
-        <View style={styles.hero}>
-          <Mark />
-          <Text
-            variant="brand"
-            color="onPrimary"
-            maxFontSizeMultiplier={LARGEST_SCALE}
-            style={styles.name}>
-            {t('common.appName')}
-          </Text>
-          <Text color="onPrimaryMuted">{t('signIn.tagline')}</Text>
-        </View>
-        <View style={[styles.form, {paddingBottom: bottom + SPACE.lg}]}>
-          <Text role="heading" variant="title">
-            {title}
-          </Text>
-          {children}
-        </View>
-      </ScrollArea>
+      <Column grow onLayout={onLayout}>
+        <ScrollArea
+          bounces={false}
+          clearance={2 * SIZE.mainAction}
+          contentContainerStyle={styles.content}>
+          <View style={styles.hero}>
+            <Mark />
+            <Text
+              variant="brand"
+              color="onPrimary"
+              maxFontSizeMultiplier={LARGEST_SCALE}
+              style={styles.name}>
+              {t('common.appName')}
+            </Text>
+            <Text color="onPrimaryMuted">{t('signIn.tagline')}</Text>
+          </View>
+          <View style={[styles.form, {paddingBottom: bottom + SPACE.lg}]}>
+            <Text role="heading" variant="title">
+              {title}
+            </Text>
+            {children}
+          </View>
+        </ScrollArea>
+      </Column>
     </KeyboardRoom>
   );
 }

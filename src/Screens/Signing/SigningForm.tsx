@@ -1,24 +1,22 @@
 import {useNavigation} from '@react-navigation/native';
-import {useRef, useState, type ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {ScrollView} from 'react-native';
-import {Button, ChoiceChips, FieldError, Screen} from '../../Components';
+import {Button, Column, FieldError, Row, Screen} from '../../Components';
 import {termsOf} from '../../domain/draft/signing';
 import type {Draft} from '../../domain/draft/types';
-import {LANGUAGES} from '../../domain/fields';
 import {showToast, useAction, useAppSelector, useWorkspace} from '../../hooks';
 import type {Ink} from '../../services/proof/types';
-import {useEdit} from '../Completion/useEdit';
-import {SignedTerms} from '../Proof/SignedTerms';
+import {SignedOrder, Statement} from '../Proof/SignedTerms';
+import {SignerLine} from '../Proof/SignerLine';
+import {SignerLanguage} from './SignerLanguage';
 import {SigningPad} from './SigningPad';
 
 export function SigningForm({draft}: {draft: Draft}): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {proof} = useWorkspace();
-  const edit = useEdit(draft);
   const today = useAppSelector(state => state.day.today);
-  const scroll = useRef<ScrollView>(null);
+  const [sheet, setSheet] = useState(0);
   const [ink, setInk] = useState<Ink | null>(null);
   const [drawing, setDrawing] = useState(false);
   const [foundBlank, setFoundBlank] = useState(false);
@@ -34,6 +32,7 @@ export function SigningForm({draft}: {draft: Draft}): ReactElement {
   }
 
   function clear(): void {
+    setSheet(sheet + 1);
     setDrawing(false);
     setInk(null);
     if (ink) {
@@ -45,7 +44,6 @@ export function SigningForm({draft}: {draft: Draft}): ReactElement {
   const finish = useAction(async () => {
     if (!ink || !(await proof.sign(stopId, ink))) {
       setFoundBlank(true);
-      scroll.current?.scrollToEnd();
     } else if (navigation.isFocused()) {
       navigation.goBack();
     }
@@ -54,37 +52,40 @@ export function SigningForm({draft}: {draft: Draft}): ReactElement {
   return (
     <Screen
       back
+      reading
       title={t('proof.signing.title')}
       subtitle={terms.organizationName}
-      scrollRef={scroll}
-      scrollEnabled={!drawing}
+      trailing={<SignerLanguage draft={draft} />}
       footer={
         <>
           <FieldError message={foundBlank ? t('proof.signing.blank') : null} />
-          <Button
-            label={t('common.done')}
-            busy={finish.busy}
-            onPress={finish.run}
+          <SigningPad
+            key={sheet}
+            empty={!ink && !drawing}
+            onStrokeStart={() => setDrawing(true)}
+            onStrokeEnd={keepStroke}
           />
+          <Row gap="lg">
+            <Button
+              variant="plain"
+              label={t('proof.signature.clear')}
+              aria-label={t('proof.signature.clearName')}
+              onPress={clear}
+            />
+            <Button
+              grow
+              label={t('common.done')}
+              busy={finish.busy}
+              onPress={finish.run}
+            />
+          </Row>
         </>
       }>
-      <SignedTerms terms={terms} date={today} />
-      <ChoiceChips
-        label={t('proof.signing.language')}
-        options={LANGUAGES.map(value => ({
-          value,
-          label: t(`common.languages.${value}`),
-        }))}
-        selected={terms.language}
-        onSelect={language => edit({language})}
-      />
-      <SigningPad
-        signer={terms.signer}
-        empty={!ink && !drawing}
-        onStrokeStart={() => setDrawing(true)}
-        onStrokeEnd={keepStroke}
-        onClear={clear}
-      />
+      <Statement terms={terms} />
+      <SignedOrder terms={terms} date={today} />
+      <Column>
+        <SignerLine {...terms.signer} />
+      </Column>
     </Screen>
   );
 }

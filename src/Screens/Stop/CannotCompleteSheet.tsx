@@ -56,6 +56,8 @@ export function CannotCompleteSheet({stopId, onClose}: Props): ReactElement {
     setTried(true);
     if (reason && !problem()) {
       fail.run(reason);
+    } else if (reason) {
+      field.current?.focus();
     }
   }
 

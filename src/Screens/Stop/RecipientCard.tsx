@@ -30,6 +30,7 @@ export function RecipientCard({stop}: {stop: Stop}): ReactElement {
   return (
     <Card>
       <Split
+        least="unwrapped"
         aside={
           <StatusChip
             icon={TASK_ICONS[stop.taskType]}

@@ -22,13 +22,14 @@ function StopDetail({stop}: {stop: Stop}): ReactElement {
   const routeName = useAppSelector(
     state => selectRoute(state, stop.routeId)?.name,
   );
+  const {place, isItsNumber} = useStopPlace(stop);
   const since =
     stop.status === 'cancelled' ? null : (stop.completedAt ?? stop.arrivedAt);
   return (
     <Screen
       back
-      title={t('stop.title', {place: useStopPlace(stop)})}
-      subtitle={routeName}
+      title={t('stop.title', {place: isItsNumber ? place : stop.sequence})}
+      subtitle={[!isItsNumber && place, routeName].filter(Boolean).join(' · ')}
       trailing={
         <StopStatusChip
           status={stop.status}

@@ -3,11 +3,21 @@ import type {Stop} from '../../domain/stop';
 import {useAppSelector} from '../../hooks';
 import {selectRoute} from '../../redux/selectors';
 
-/** "3 of 8", or the office's number alone where a gap in its numbering would make that untrue. */
-export function useStopPlace({id, routeId, sequence}: Stop): string {
+interface StopPlace {
+  /** Such as "3 of 8". */
+  place: string;
+  /** False after a gap in the office's numbering, where the second stop may be stop 3. */
+  isItsNumber: boolean;
+}
+
+export function useStopPlace({id, routeId, sequence}: Stop): StopPlace {
   const {t} = useTranslation();
-  const stopIds = useAppSelector(state => selectRoute(state, routeId)?.stopIds);
-  return stopIds?.[sequence - 1] === id
-    ? t('stop.place', {sequence, total: stopIds.length})
-    : t('stop.number', {sequence});
+  const stopIds = useAppSelector(
+    state => selectRoute(state, routeId)?.stopIds,
+  ) ?? [id];
+  const position = stopIds.indexOf(id) + 1;
+  return {
+    place: t('stop.place', {position, total: stopIds.length}),
+    isItsNumber: position === sequence,
+  };
 }

@@ -54,12 +54,13 @@ export function DaySummary({
   const {colors} = usePalette();
   const format = useTimeFormat();
   const now = useNow(OVERDUE_CHECK);
-  const {total, completed, toGo, share} = tally(stops);
+  const {total, completed, failed, toGo, share} = tally(stops);
   const overdue = stops.filter(stop => isOverdue(stop, now)).length;
   return (
     <View style={[styles.card, {backgroundColor: colors.blue}]}>
       <Gradient />
       <Split
+        least="unwrapped"
         aside={
           <Text variant="detail" color="onPrimaryMuted">
             {format.day(today)}
@@ -74,7 +75,11 @@ export function DaySummary({
           <Row wrap>
             <Figure label={t('day.summary.completed')} value={completed} />
             <Figure label={t('day.summary.toGo')} value={toGo} />
-            <Figure label={t('day.summary.overdue')} value={overdue} />
+            {toGo === 0 && failed > 0 ? (
+              <Figure label={t('day.summary.failed')} value={failed} />
+            ) : (
+              <Figure label={t('day.summary.overdue')} value={overdue} />
+            )}
           </Row>
           <ProgressBar share={share} color="lamp" track="onPrimaryTrack" />
         </>

@@ -12,7 +12,7 @@ export function StopInHandCard({stop}: {stop: Stop}): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const format = useTimeFormat();
-  const place = useStopPlace(stop);
+  const {place} = useStopPlace(stop);
   const begun = stop.status !== 'pending';
   return (
     <Card>

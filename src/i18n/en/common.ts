@@ -6,6 +6,7 @@ export const common = {
   done: 'Done',
   save: 'Save',
   retry: 'Retry',
+  readOn: 'Read on',
   loading: 'Loading',
   openSettings: 'Open settings',
   today: 'Today',

@@ -19,6 +19,7 @@ export const day = {
     completed: 'Completed',
     toGo: 'To go',
     overdue: 'Overdue',
+    failed: 'Failed',
     finished: 'No stops left today.',
     free: 'Nothing is scheduled for today.',
   },

@@ -1,7 +1,6 @@
 export const stop = {
   title: 'Stop {{place}}',
-  place: '{{sequence}} of {{total}}',
-  number: '#{{sequence}}',
+  place: '{{position}} of {{total}}',
   status: {
     pending: 'Pending',
     en_route: 'En route',

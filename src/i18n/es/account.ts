@@ -14,7 +14,7 @@ export const account: typeof english = {
     unreachable: 'Sin conexión. Su trabajo está guardado y se enviará después.',
     kind: {
       route_start: 'Inicio del viaje',
-      stop_status: 'Estado',
+      stop_status: 'Estado de la parada',
       note: 'Nota',
       media: 'Foto o firma',
       completion: 'Comprobante firmado',
@@ -24,7 +24,7 @@ export const account: typeof english = {
       consent: 'Decisión de compartir ubicación',
       ping_batch: 'Datos de ubicación',
     },
-    forStop: '{{kind}} de {{name}}',
+    forStop: '{{kind}}: {{name}}',
     notSent: 'No se envió. Sigue en este teléfono.',
     retry: 'Reintentar: {{what}}',
     more: '{{more}} más sin enviar',
@@ -34,7 +34,7 @@ export const account: typeof english = {
     action: 'Cerrar sesión',
     clean: {
       title: '¿Cerrar sesión?',
-      help: 'Dejará de compartir su ubicación, y sus rutas y mensajes se borrarán de este teléfono. La oficina conserva todo lo que envió.',
+      help: 'Dejará de compartir su ubicación, y sus rutas y mensajes se borrarán de este teléfono. La oficina conserva todo lo que usted envió.',
     },
     unsent: {
       title: 'Tiene trabajo sin enviar',

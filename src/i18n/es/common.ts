@@ -8,6 +8,7 @@ export const common: typeof english = {
   done: 'Listo',
   save: 'Guardar',
   retry: 'Reintentar',
+  readOn: 'Seguir leyendo',
   loading: 'Cargando',
   openSettings: 'Abrir ajustes',
   today: 'Hoy',
@@ -21,7 +22,7 @@ export const common: typeof english = {
   tooLong_one: 'Sobra {{count}} carácter.',
   tooLong_other: 'Sobran {{count}} caracteres.',
   languages: {en: 'English', es: 'Español'},
-  task: {delivery: 'Entrega', fitting: 'Ajuste', pickup: 'Recogida'},
+  task: {delivery: 'Entrega', fitting: 'Adaptación', pickup: 'Recogida'},
   setup: {
     title: 'Esta versión no está configurada',
     message:

@@ -21,6 +21,7 @@ export const day: typeof english = {
     completed: 'Completadas',
     toGo: 'Por hacer',
     overdue: 'Atrasadas',
+    failed: 'Fallidas',
     finished: 'No quedan paradas por hoy.',
     free: 'No hay nada programado para hoy.',
   },
@@ -45,16 +46,16 @@ export const day: typeof english = {
     cancelled_other: '{{count}} canceladas',
   },
   changes: {
-    title: 'Cambios de despacho',
+    title: 'Despacho hizo cambios',
     kind: {
       added: 'Parada nueva: {{name}}',
-      moved: 'Movida: {{name}}',
+      moved: 'Reordenada: {{name}}',
       edited: 'Datos nuevos: {{name}}',
       reopened: 'Reabierta: {{name}}',
       cancelled: 'Cancelada: {{name}}',
       removed: 'Retirada de su ruta: {{name}}',
     },
-    showAll: 'Ver los {{total}}',
+    showAll: 'Ver todos ({{total}})',
     dismiss: 'Entendido',
   },
   route: {
@@ -67,7 +68,7 @@ export const day: typeof english = {
     showMap: 'Ver el mapa',
     gone: {
       title: 'Esta ruta ya no está en su lista',
-      help: 'Terminó, o despacho se la dio a otra persona. Regrese para ver sus otras rutas.',
+      help: 'Ya terminó o despacho se la asignó a otra persona. Regrese para ver sus otras rutas.',
     },
   },
 };

@@ -6,7 +6,7 @@ export const messages: typeof english = {
   callDispatch: 'Llamar a despacho',
   none: 'Aún no hay mensajes',
   noneHint:
-    'Escriba a despacho aquí abajo. Sin conexión, el mensaje sale en cuanto vuelva la señal.',
+    'Escriba a despacho aquí abajo. Sin conexión, el mensaje se enviará en cuanto vuelva la señal.',
   fromYou: 'Usted: {{text}}',
   unread_one: '{{count}} sin leer',
   unread_other: '{{count}} sin leer',
@@ -46,7 +46,7 @@ export const messages: typeof english = {
     chosen: 'Idioma: {{language}}',
     into: 'Traducir a',
     none: 'No traducir',
-    preview: 'Se enviará en: {{language}}',
+    preview: 'Se enviará traducido ({{language}})',
     useOriginal: 'Usar original',
     outdated: 'Se guarda tal cual, salvo que toque Traducir.',
     receivedTitle: 'Traducir mensaje',

@@ -8,7 +8,7 @@ export const proof: typeof english = {
     note: 'Nota (opcional)',
     submit: 'Enviar',
     submitted: 'Comprobante guardado',
-    toFix: 'Faltan {{problems}} cosas.',
+    toFix: 'Faltan {{problems}} datos.',
     closed: 'Esta parada ya no está abierta',
     closedHelp: 'Revise su ruta o pregunte a despacho qué hacer.',
     edited:
@@ -60,7 +60,7 @@ export const proof: typeof english = {
   serial: {
     unchecked: 'Verificar serie',
     matched: 'Coincide',
-    mismatch: 'Distinta',
+    mismatch: 'No coincide',
     label: 'Serie',
     notChecked: 'sin verificar',
     ordered: 'En el pedido',
@@ -128,7 +128,7 @@ export const proof: typeof english = {
   },
   record: {
     order: 'Pedido {{orderRef}} · Conductor: {{driverName}}',
-    forPatient: 'Firma por el paciente: {{reason}}',
+    forPatient: 'Firma en nombre del paciente. Motivo: {{reason}}',
   },
   photos: {
     title: 'Fotos',
@@ -151,7 +151,7 @@ export const proof: typeof english = {
       gallery: 'La galería no se abrió. Inténtelo de nuevo o use la cámara.',
     },
     unreadable:
-      'No se pudo leer una foto. Pruebe con otra y compruebe que el teléfono tenga espacio libre.',
+      'No se pudo leer una foto. Pruebe con otra y revise que el teléfono tenga espacio libre.',
     tooLarge: 'Una foto supera los 3 MB aun comprimida. Pruebe con otra.',
     tooMany:
       'Una parada admite hasta {{photos}} fotos. Quite una para agregar otra.',

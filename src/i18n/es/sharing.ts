@@ -7,13 +7,13 @@ export const sharing: typeof english = {
     asking: 'Esperando el permiso',
     permission_missing: 'Desactivado · falta el permiso',
     nothingSent: 'Activado · aún sin envíos',
-    sentJustNow: 'Activado · enviada ahora',
-    sentSecondsAgo: 'Activado · enviada hace {{seconds}} s',
+    sentJustNow: 'Activado · último envío: ahora',
+    sentSecondsAgo: 'Activado · último envío: hace {{seconds}} s',
     sentAt: 'Activado · último envío: {{time}}',
   },
   warning: {
     services_off: {
-      title: 'Ubicación del teléfono apagada',
+      title: 'Ubicación del teléfono desactivada',
       help: 'Actívela en los ajustes del teléfono para que despacho pueda ver dónde está.',
     },
     permission_missing: {
@@ -33,12 +33,15 @@ export const sharing: typeof english = {
       help: 'Despacho ve su zona, no su calle. Active la ubicación precisa para Porchlight.',
     },
   },
-  stalledSince: 'Sin ubicación (la última: {{time}})',
+  stalledSince: 'Sin señal. Última ubicación: {{time}}',
   stopped: 'Ya no comparte su ubicación',
   interruption: {
-    permission_revoked: 'Se quitó el permiso. Vuelva a activarlo en Cuenta.',
-    other_phone: 'Se cambió en otro teléfono. Vuelva a activarlo en Cuenta.',
-    session_ended: 'Su sesión había terminado. Vuelva a activarlo en Cuenta.',
+    permission_revoked:
+      'Se quitó el permiso. Vuelva a compartirla desde Cuenta.',
+    other_phone:
+      'Se cambió en otro teléfono. Vuelva a compartirla desde Cuenta.',
+    session_ended:
+      'Su sesión había terminado. Vuelva a compartirla desde Cuenta.',
   },
   isOn: 'Compartiendo su ubicación con despacho',
   isOnWithProblem: 'Compartir ubicación: activado',

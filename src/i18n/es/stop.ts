@@ -2,8 +2,7 @@ import type {stop as english} from '../en/stop';
 
 export const stop: typeof english = {
   title: 'Parada {{place}}',
-  place: '{{sequence}} de {{total}}',
-  number: 'n.º {{sequence}}',
+  place: '{{position}} de {{total}}',
   status: {
     pending: 'Pendiente',
     en_route: 'En camino',
@@ -15,7 +14,7 @@ export const stop: typeof english = {
   overdue: 'Atrasada',
   change: {
     added: 'Nueva',
-    moved: 'Movida',
+    moved: 'Reordenada',
     edited: 'Actualizada',
     reopened: 'Reabierta',
   },
@@ -23,12 +22,12 @@ export const stop: typeof english = {
   cancelled: 'Despacho canceló esta parada. Puede omitirla.',
   gone: {
     title: 'Esta parada ya no está en su ruta',
-    help: 'Despacho la movió, o su ruta terminó. Los comprobantes y las notas que guardó llegarán igual a la oficina.',
+    help: 'Despacho la reasignó o la ruta terminó. Los comprobantes y las notas que guardó llegarán a la oficina de todos modos.',
   },
   navigate: 'Navegar',
   call: 'Llamar',
   noPhone: 'Sin teléfono',
-  instructions: 'De despacho',
+  instructions: 'Indicaciones de despacho',
   equipment: 'Equipo',
   order: 'Pedido {{reference}}',
   serial: 'Serie',

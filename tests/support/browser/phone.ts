@@ -81,7 +81,7 @@ export function createBrowserPhone(page: Page) {
 
     async sign(strokes = SIGNATURE) {
       const pad = page.getByTestId('signature-pad');
-      await pad.evaluate(element => element.scrollIntoView({block: 'center'}));
+      await pad.hover();
       await settle(page);
       const {x, y, width, height} = await pad.evaluate(element =>
         element.getBoundingClientRect().toJSON(),
