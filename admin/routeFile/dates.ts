@@ -13,6 +13,7 @@ const UNAMBIGUOUS = [
   'd MMMM yy',
 ];
 
+/** A year outside this century is a slip, such as 207 for 2027. */
 function readAs(text: string, formats: string[]): string[] {
   const words = text
     .replace(/[T ](0?0:00(:00(\.0+)?)?Z?|12:00(:00)? ?AM)$/i, '')
@@ -32,7 +33,7 @@ function readAs(text: string, formats: string[]): string[] {
           }).toISODate() ?? [],
       ),
     ),
-  ];
+  ].filter(date => date.startsWith('20'));
 }
 
 /** Reads one file's dates. One that can be read only one way, such as 18/01/2027, settles the order for the rest. */

@@ -87,6 +87,8 @@ test.each([
     'date: "03/04/2027" is ambiguous: it may be 2027-03-04 or 2027-04-03',
   ],
   [{date: '2027-02-30'}, 'date: "2027-02-30" is not a date'],
+  [{date: '3/22/207'}, 'date: "3/22/207" is not a date'],
+  [{window_start: '100'}, 'window_start: "100" is ambiguous'],
   [{window_end: '2:00'}, 'window_end: "2:00" is ambiguous'],
   [
     {window_start: '7:00', window_end: '8:00 PM'},
@@ -126,6 +128,14 @@ test('an ambiguous date is settled by the option, or by another date in the file
   ).toMatchObject([{date: '2027-03-04'}, {date: '2027-03-22'}]);
 });
 
+test('a stop with no number follows the numbered ones', async () => {
+  expect(
+    await read(routeCsv([{order_ref: 'late'}, {sequence: '10'}])),
+  ).toMatchObject([
+    {stops: [{sequence: 10}, {orderRef: 'late', sequence: 11}]},
+  ]);
+});
+
 test('every fault is named at once, by the row that a spreadsheet shows', async () => {
   const rows = [
     {instructions: 'Ring.\nWait.'},
@@ -154,6 +164,14 @@ test.each([
     routeCsv([{}, {route: 'West side'}]),
   ],
   ['column serial no: Is not known', PLAIN.replace('serial', 'serial no')],
+  [
+    'column 17 (no heading): Is not known',
+    routeCsv([{serial: '0077'}]).replace('serial', ''),
+  ],
+  [
+    'Row 3, column serial: This stop already has',
+    routeCsv([{serial: '0077'}, {serial: '0077'}]),
+  ],
   ['Row 2: Has more cells than the header', PLAIN.replaceAll('"', '')],
   ['Row 3: A cell opens with a quotation mark', `${PLAIN}"East side,`],
   ['larger than 30 MB', Buffer.alloc(30_000_001)],

@@ -79,13 +79,25 @@ function split(text: string): string[][] {
   }
 }
 
-function headerFaults(headings: string[], row: number): FileFault[] {
+function headerFaults(
+  headings: string[],
+  row: number,
+  below: string[][],
+): FileFault[] {
   const columns = headings.map(columnHeaded);
   const missing = ALL_COLUMNS.filter(column => !columns.includes(column));
   // An unknown heading beside a missing column may be its misspelling, whose cells would be lost.
   const strangers =
     missing.length > 0
-      ? headings.filter(heading => heading && !columnHeaded(heading))
+      ? headings
+          .map(
+            (heading, place) =>
+              heading ||
+              (below.some(cells => cells[place])
+                ? `${place + 1} (no heading)`
+                : ''),
+          )
+          .filter(heading => heading && !columnHeaded(heading))
       : [];
   return [
     ...missing
@@ -109,7 +121,7 @@ export async function readTable(
   const records = split(await readText(file));
   const start = records.findIndex(isHeader);
   const headings = records[start] ?? [];
-  const faults = headerFaults(headings, start + 1);
+  const faults = headerFaults(headings, start + 1, records.slice(start + 1));
   if (faults.length > 0) {
     refuseFile(faults);
   }

@@ -5,7 +5,7 @@ const TIME =
   /^(\d{1,2})(?:[:.h]?([0-5]\d)(?::([0-5]\d)(?:\.0+)?)?)? ?(?:([ap])\.? ?(?:m\.?)?)?$/i;
 
 /** Someone who types 2:00 more likely means the afternoon, and a program more likely the night. */
-const EITHER_HALF = /^[1-5][:.h]/;
+const FIRST_MORNING_HOUR = 6;
 
 function readClock(
   text: string,
@@ -33,8 +33,8 @@ function readClock(
     };
   }
   if (
-    EITHER_HALF.test(text) ||
-    (fileHasMeridiem && hour < 12 && !text.startsWith('0'))
+    !text.startsWith('0') &&
+    hour < (fileHasMeridiem ? 12 : FIRST_MORNING_HOUR)
   ) {
     throw new CellError('is ambiguous. Add AM or PM');
   }

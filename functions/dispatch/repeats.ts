@@ -4,7 +4,7 @@ import {routeIdOf, stopIdOf, type RoutePlan} from './routePlan';
 /** Identity does not depend on which organization it is, so this needs no server. */
 const ANY_ORGANIZATION = '';
 
-/** Finds the routes, stops and sequence numbers that are given twice. Paths begin with the route's index. */
+/** Finds the routes, stops, sequence numbers and units that are given twice. Paths begin with the route's index. */
 export function findRepeats(plans: RoutePlan[]): Fault[] {
   const faults: Fault[] = [];
   const seen = new Set<string>();
@@ -33,6 +33,15 @@ export function findRepeats(plans: RoutePlan[]): Fault[] {
         [...path, 'sequence'],
         'Another stop on this route has this number',
       );
+      stop.items.forEach(({name, serial}, item) => {
+        if (serial !== null) {
+          once(
+            JSON.stringify([path, name, serial]),
+            [...path, 'items', item, 'serial'],
+            'This stop already has this item with this serial',
+          );
+        }
+      });
     });
   });
   return faults;

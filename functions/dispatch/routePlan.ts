@@ -88,6 +88,18 @@ const stopInput = z
   });
 export type StopInput = z.input<typeof stopInput>;
 
+function withDefaults(stops: z.output<typeof stopInput>[]): StopPlan[] {
+  let sequence = 0;
+  return stops.map(stop => {
+    sequence = stop.sequence ?? sequence + 1;
+    return {
+      ...stop,
+      sequence,
+      photoRequired: stop.photoRequired ?? needsPhotoByDefault(stop.taskType),
+    };
+  });
+}
+
 /** Checks each field. Whether routes and stops repeat one another is for `findRepeats`. */
 export const routeInput = z.strictObject({
   name: typed(routeSchema.shape.name),
@@ -97,13 +109,7 @@ export const routeInput = z.strictObject({
     .array(stopInput)
     .min(1)
     .max(LIMITS.stopsPerRoute)
-    .transform(stops =>
-      stops.map((stop, index): StopPlan => ({
-        ...stop,
-        sequence: stop.sequence ?? index + 1,
-        photoRequired: stop.photoRequired ?? needsPhotoByDefault(stop.taskType),
-      })),
-    ),
+    .transform(withDefaults),
 });
 export type RouteInput = z.input<typeof routeInput>;
 export type RoutePlan = z.output<typeof routeInput>;
