@@ -11,16 +11,22 @@ import {DEFAULT_FITTING_CHECKLIST} from './fittingChecklist';
 
 const {shape} = organizationSchema;
 
-export const timeZoneInput = z.string().transform((name, context) => {
-  try {
-    return new Intl.DateTimeFormat('en', {
-      timeZone: name.trim(),
-    }).resolvedOptions().timeZone;
-  } catch {
-    context.addIssue('Use an IANA time zone, such as America/Chicago');
-    return z.NEVER;
-  }
-});
+const ZONE_FORMAT = 'Use an IANA time zone, such as America/Chicago';
+
+/** No abbreviations: `Intl` takes EST for Panama, which has no summer time, and BST for Dhaka. */
+export const timeZoneInput = z
+  .string()
+  .trim()
+  .regex(/\/|^UTC$/i, ZONE_FORMAT)
+  .transform((timeZone, context) => {
+    try {
+      return new Intl.DateTimeFormat('en', {timeZone}).resolvedOptions()
+        .timeZone;
+    } catch {
+      context.addIssue(ZONE_FORMAT);
+      return z.NEVER;
+    }
+  });
 
 const settings = z.strictObject({
   name: typed(shape.name),

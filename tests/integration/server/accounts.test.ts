@@ -30,10 +30,16 @@ test('a new organization has no paid feature, and creating it again changes noth
   await expect(
     createOrganization(desk, {...input, name: 'Other'}),
   ).rejects.toMatchObject({code: 'already-exists'});
-  await expect(
-    createOrganization(desk, {...input, timeZone: 'Mountain'}),
-  ).rejects.toThrow('timeZone: Use an IANA time zone');
 });
+
+test.each(['America/Mountain', 'EST'])(
+  'the time zone %s is refused',
+  async timeZone => {
+    await expect(updateOrganization(desk, {timeZone})).rejects.toThrow(
+      'timeZone: Use an IANA time zone',
+    );
+  },
+);
 
 test('an update changes only the settings given', async () => {
   const features = {translation: false};
