@@ -61,7 +61,7 @@ export async function endDay(model: Model, world: World) {
 
   for (const scene of scenes) {
     const {handset} = scene;
-    if (handset.isExpiring()) {
+    if (handset.isExpired()) {
       await sync(scene);
     }
     await drain(scene);

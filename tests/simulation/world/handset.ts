@@ -49,7 +49,7 @@ export async function createHandset(
       ),
   });
   let run = newRun();
-  let expiring = false;
+  let expired = false;
   const seat = () => seatOf(name, holder.id);
   const isOpen = () =>
     run.alive && phone.session.state.get().phase === 'signedIn';
@@ -62,19 +62,17 @@ export async function createHandset(
   }
 
   function follow(state: SessionState) {
-    const wasIn = model.isOpen(seat());
     if (state.phase === 'signedIn') {
       return model.opened(seat(), state.workspace);
     }
-    model.closed(seat());
-    if (state.phase === 'signedOut') {
-      if (expiring && state.ended) {
+    if (state.phase === 'signedOut' && state.ended && model.isOpen(seat())) {
+      if (expired) {
         report.faults.push('session expiry');
-      } else if (wasIn && state.ended) {
+      } else {
         report.violate('signed out without cause', seat());
       }
-      expiring = false;
     }
+    model.closed(seat());
   }
   phone.session.state.subscribe(follow);
 
@@ -142,6 +140,7 @@ export async function createHandset(
       phone.disk.full &&= tries < 2;
       if (run.alive && phone.session.state.get().phase === 'signedOut') {
         radio.cover('online');
+        expired = false;
         await attempt(() => phone.enterCode(holder));
       } else {
         await launch();
@@ -175,11 +174,11 @@ export async function createHandset(
     open,
     holder: () => holder,
     expire() {
-      expiring = true;
+      expired = true;
       phone.expireSession();
     },
-    /** The session has expired, and the app has yet to find out. */
-    isExpiring: () => expiring,
+    /** The app may have yet to find out. */
+    isExpired: () => expired,
     /** Passes the phone on if its driver can sign out, or has been signed out. Resolves whether it did. */
     async handTo(driver: Driver) {
       await settle();

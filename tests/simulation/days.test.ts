@@ -1,0 +1,20 @@
+import {FAULTS} from './report';
+import {simulate} from './simulate';
+import {openProject, type Project} from './world/project';
+
+const SEEDS = [2, 6, 8, 11];
+
+let project: Project;
+beforeAll(async () => (project = await openProject()));
+afterAll(() => project.close());
+
+test('nothing is lost or doubled in days that meet every fault', async () => {
+  const fired = new Set<string>();
+  for (const seed of SEEDS) {
+    const {faults, failure} = await simulate(project, seed);
+    expect(failure).toBeNull();
+    faults.forEach(fault => fired.add(fault));
+  }
+
+  expect(fired).toEqual(new Set(FAULTS));
+});
