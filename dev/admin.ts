@@ -2,7 +2,6 @@ import {runAdmin} from '../admin/program';
 import {SEEDED_ORGANIZATION} from './seed/logins';
 import {emulatorEnvironment} from './stack/addresses';
 
-Object.assign(process.env, emulatorEnvironment, {
-  PORCHLIGHT_ORG: SEEDED_ORGANIZATION,
-});
+Object.assign(process.env, emulatorEnvironment);
+process.env.PORCHLIGHT_ORG ??= SEEDED_ORGANIZATION;
 runAdmin();

@@ -1,12 +1,12 @@
 import {readFileSync} from 'node:fs';
-import {Option, type Command} from 'commander';
+import {InvalidArgumentError, Option, type Command} from 'commander';
 import {
   createOrganization,
   getOrganization,
   updateOrganization,
   type NewOrganization,
 } from '../../functions/operations';
-import type {Organization} from '../../src/domain/people';
+import type {ChecklistPoint, Organization} from '../../src/domain/people';
 import {connect} from '../connect';
 import {say} from '../terminal';
 
@@ -15,7 +15,17 @@ interface Flags {
   timeZone: string;
   dispatchPhone?: string;
   translation?: 'on' | 'off';
-  checklist?: string;
+  checklist?: ChecklistPoint[];
+}
+
+/** The server checks its shape. */
+function readChecklist(file: string): ChecklistPoint[] {
+  const bytes = readFileSync(file);
+  try {
+    return JSON.parse(new TextDecoder('utf-8', {fatal: true}).decode(bytes));
+  } catch (error) {
+    throw new InvalidArgumentError(`It is not JSON in UTF-8. ${error}`);
+  }
 }
 
 function withFlags(command: Command, isNew: boolean): Command {
@@ -41,6 +51,7 @@ function withFlags(command: Command, isNew: boolean): Command {
     .option(
       '--checklist <file>',
       'the fitting checklist, as JSON: [{id, en, es}]',
+      readChecklist,
     );
 }
 
@@ -54,11 +65,7 @@ function settingsOf({
     ...named,
     dispatchPhone: dispatchPhone === '' ? null : dispatchPhone,
     features: translation && {translation: translation === 'on'},
-    fittingChecklist:
-      checklist &&
-      JSON.parse(
-        new TextDecoder('utf-8', {fatal: true}).decode(readFileSync(checklist)),
-      ),
+    fittingChecklist: checklist,
   };
 }
 
@@ -74,7 +81,7 @@ export function addOrganizationCommands(program: Command): void {
   withFlags(org.command('create'), true)
     .description('create the organization named by --org')
     .action(async (flags: Flags) => {
-      const desk = connect(program);
+      const desk = await connect(program);
       show(
         await createOrganization(desk, {id: desk.orgId, ...settingsOf(flags)}),
       );
@@ -82,13 +89,13 @@ export function addOrganizationCommands(program: Command): void {
   withFlags(org.command('set'), false)
     .description('change only the settings given')
     .action(async (flags: Flags) =>
-      show(await updateOrganization(connect(program), settingsOf(flags))),
+      show(await updateOrganization(await connect(program), settingsOf(flags))),
     );
   org
     .command('show')
     .description('print its settings')
     .action(async () => {
-      const desk = connect(program);
+      const desk = await connect(program);
       show(await getOrganization(desk, desk.orgId));
     });
 }

@@ -28,26 +28,30 @@ export function addPeopleCommands(program: Command): void {
     .action(
       async (email: string, {name, locale}: {name: string; locale?: string}) =>
         show(
-          await addDriver(connect(program), {email, displayName: name, locale}),
+          await addDriver(await connect(program), {
+            email,
+            displayName: name,
+            locale,
+          }),
         ),
     );
   drivers
     .command('disable <email>')
     .description('cut off access at once; unsent work stays on the phone')
     .action(async (email: string) =>
-      show(await disableDriver(connect(program), {email})),
+      show(await disableDriver(await connect(program), {email})),
     );
   drivers
     .command('enable <email>')
     .description('restore access')
     .action(async (email: string) =>
-      show(await enableDriver(connect(program), {email})),
+      show(await enableDriver(await connect(program), {email})),
     );
   drivers
     .command('list')
     .description('list every driver')
     .action(async () => {
-      const all = await listDrivers(connect(program));
+      const all = await listDrivers(await connect(program));
       all.forEach(show);
       say(counted(all.length, 'driver'));
     });
@@ -60,7 +64,7 @@ export function addPeopleCommands(program: Command): void {
       'let an account read the organization and call the dispatch functions',
     )
     .action(async (email: string) => {
-      const granted = await grantDispatch(connect(program), {email});
+      const granted = await grantDispatch(await connect(program), {email});
       say(`${granted.email} has the dispatch role.`);
     });
 }

@@ -27,7 +27,7 @@ export function addProofCommands(program: Command): void {
       }) => {
         const progress = createProgress();
         const {index, total, flagged, damaged} = await exportProofs(
-          connect(program),
+          await connect(program),
           {from, to},
           out,
           (done, all) => progress(`exporting proof ${done} of ${all}`),

@@ -55,7 +55,7 @@ export function addRouteCommands(program: Command): void {
     .description('save a CSV file’s routes; a file with a fault saves nothing')
     .addOption(dateOrderOption())
     .action(async (file: string, {dateOrder}: Flags) => {
-      const desk = connect(program);
+      const desk = await connect(program);
       const {timeZone} = await getOrganization(desk, desk.orgId);
       const {inputs, refuse} = await readRouteFile(file, {timeZone, dateOrder});
       const progress = createProgress();

@@ -96,6 +96,9 @@ export async function updateOrganization(
   const given = Object.entries(parseInput(settings.partial(), input)).filter(
     ([, value]) => value !== undefined,
   );
+  if (given.length === 0) {
+    throw new Refusal('invalid-argument', 'Give a setting to change.');
+  }
   const changes = Object.fromEntries(given);
   await audited(desk, 'updateOrganization', changes, async transaction => {
     const before = await getOrganization(desk, desk.orgId, transaction);

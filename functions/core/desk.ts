@@ -3,6 +3,7 @@ import {
   type DocumentSnapshot,
   type Transaction,
 } from 'firebase-admin/firestore';
+import {z} from 'zod';
 import {id} from '../../src/domain/fields';
 import {paths} from '../../src/domain/paths';
 import {digest} from './digest';
@@ -21,7 +22,7 @@ export interface Desk extends Server {
 export function operatorDesk(server: Server, orgId: string): Desk {
   return {
     ...server,
-    orgId: parseInput(id, orgId),
+    ...parseInput(z.object({orgId: id}), {orgId}),
     actor: 'operator',
     requestId: null,
   };

@@ -16,7 +16,7 @@ export const instant = z.union([
 ]);
 
 /** A day on the calendar, `YYYY-MM-DD`, in no time zone. */
-export const calendarDate = z.iso.date();
+export const calendarDate = z.iso.date('Use a date written as YYYY-MM-DD');
 
 export function dateInZone(at: number, timeZone: string): string {
   const parts = new Intl.DateTimeFormat('en-US', {

@@ -1,3 +1,6 @@
+import {once} from 'node:events';
+import {createServer} from 'node:net';
+import {emulatorEnvironment, HOST} from '../../../dev/stack/addresses';
 import {createScratchFolder, routeCsv, runAdmin} from '../../support/admin';
 import {createOffice, unique} from '../../support/office';
 import {createPhone} from '../../support/phone';
@@ -38,6 +41,39 @@ test('an organization and its people are set up from the command line', async ()
   expect(await admin('dispatch', 'grant', `desk-${email}`)).toContain(
     'has the dispatch role',
   );
+});
+
+test.each([
+  ['Give a setting to change.', ['org', 'set']],
+  ['It is not JSON in UTF-8.', ['org', 'set', '--checklist', 'README.md']],
+  [
+    'from: Use a date written as YYYY-MM-DD',
+    ['proof', 'export', '--from', '3/1/27', '--out', scratch.newPath()],
+  ],
+])('a mistake is answered with "%s"', async (message, args) => {
+  expect(await runAdmin('hilltop', ...args)).toMatchObject({
+    code: 1,
+    stderr: expect.stringContaining(message),
+  });
+});
+
+test('a server that does not answer is named', async () => {
+  const hangsUp = createServer(socket => socket.end('\n')).listen(0, HOST);
+  await once(hangsUp, 'listening');
+  const address = jest.replaceProperty(
+    emulatorEnvironment,
+    'FIREBASE_AUTH_EMULATOR_HOST',
+    `${HOST}:${hangsUp.address().port}`,
+  );
+
+  const result = await runAdmin('hilltop', 'drivers', 'list');
+  address.restore();
+  hangsUp.close();
+
+  expect(result).toMatchObject({
+    code: 1,
+    stderr: expect.stringContaining('Could not reach the Firebase project'),
+  });
 });
 
 test('a bad file saves nothing, a repeat changes nothing, and a changed file undoes no progress', async () => {
