@@ -43,9 +43,11 @@ export async function findDriver(
     .where('orgId', '==', desk.orgId)
     .where('email', '==', email);
   const {docs} = await query.get();
-  const drivers = docs.map(snapshot => parseDocument(driverSchema, snapshot));
-  // An account that was deleted and made again leaves an inactive driver with the same address.
-  return drivers.find(driver => driver.active) ?? drivers[0] ?? null;
+  // An account that was deleted and made again leaves an older driver with the same address.
+  const [newest] = docs.sort(
+    (a, b) => b.createTime.toMillis() - a.createTime.toMillis(),
+  );
+  return newest ? parseDocument(driverSchema, newest) : null;
 }
 
 /** Adopts an account made in Firebase's console. Adding a driver again updates the name and locale. */
@@ -88,15 +90,18 @@ async function setAccess(
   active: boolean,
 ): Promise<Driver> {
   const {email} = parseInput(byEmail, input);
-  const account = await findAccount(desk.auth.getUserByEmail(email));
-  const driver =
-    account && (await desk.db.doc(paths.driver(account.uid)).get());
-  if (!driver || driver.get('orgId') !== desk.orgId) {
+  // Not by the account's address, which its holder can change.
+  const driver = await findDriver(desk, email);
+  if (!driver) {
     throw new Refusal('not-found', `This organization has no driver ${email}.`);
+  }
+  const account = await findAccount(desk.auth.getUser(driver.id));
+  if (!account) {
+    throw new Refusal('not-found', `The account ${email} was deleted.`);
   }
   // A lost phone must not come back with the account. Revoking sooner could tell a phone only
   // that its session ended, and it would not delete what it holds.
-  if (active && account?.disabled) {
+  if (active && account.disabled) {
     await desk.auth.revokeRefreshTokens(driver.id);
   }
   await desk.auth.updateUser(driver.id, {disabled: !active});
@@ -105,11 +110,14 @@ async function setAccess(
     active ? 'enableDriver' : 'disableDriver',
     email,
     async transaction => {
-      transaction.update(driver.ref, accessFields(active));
-      return {changed: driver.get('active') !== active, uid: driver.id};
+      transaction.update(
+        desk.db.doc(paths.driver(driver.id)),
+        accessFields(active),
+      );
+      return {changed: driver.active !== active, uid: driver.id};
     },
   );
-  return {...parseDocument(driverSchema, driver), active};
+  return {...driver, active};
 }
 
 /** Disables the account, as Firebase's console would, but cuts off access at once. */

@@ -126,6 +126,25 @@ test('disabling and enabling take effect at once, in Firebase Auth too, and are 
   ]);
 });
 
+test('a driver who changed their account’s address can still be disabled', async () => {
+  const driver = await office.addDriver();
+  await desk.auth.updateUser(driver.id, {email: `other-${driver.email}`});
+  await office.disableDriver(driver);
+  expect(await listDrivers(desk)).toMatchObject([{active: false}]);
+});
+
+test('an account that is deleted and issued again at once gets the routes', async () => {
+  const deleted = await office.addDriver();
+  await desk.auth.deleteUser(deleted.id);
+  await expect(office.enableDriver(deleted)).rejects.toThrow('was deleted');
+  // This id sorts after the deleted one.
+  await desk.auth.createUser({uid: `${deleted.id}2`, email: deleted.email});
+  const driver = await office.addDriver({email: deleted.email});
+  expect(await office.addRoute(driver, {stops: 1})).toMatchObject({
+    driverId: driver.id,
+  });
+});
+
 test('a mistyped organization is named', async () => {
   await expect(listDrivers(operatorDesk(desk, 'nowhere'))).rejects.toThrow(
     'There is no organization "nowhere".',
