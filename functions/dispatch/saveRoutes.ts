@@ -2,7 +2,7 @@ import pMap from 'p-map';
 import {z} from 'zod';
 import {getOrganization} from '../accounts/organizations';
 import {audited, type Desk} from '../core/desk';
-import {InvalidInput, parseInput, type Fault} from '../core/refusal';
+import {InvalidInput, parseInput, Refusal, type Fault} from '../core/refusal';
 import {absentRoutes} from './absentRoutes';
 import {draftRoute, type RouteDraft, type RouteReport} from './draftRoute';
 import {findRepeats} from './repeats';
@@ -98,6 +98,16 @@ async function previewAll(
   return previews;
 }
 
+/** A route that passed its check can still be refused, if it has changed since. The input is not at fault. */
+function interrupted({name, date}: RoutePlan, error: unknown): never {
+  throw error instanceof InvalidInput
+    ? new Refusal(
+        'aborted',
+        `The import stopped at ${date} ${name}: ${error.faults[0]?.message}. Other routes may have been saved.`,
+      )
+    : error;
+}
+
 /**
  * Checks every route against the server, and writes only if all of them pass. Each route then commits
  * on its own, so an import that is cut short is finished by running it again. The reports come
@@ -121,7 +131,9 @@ export async function importRoutes(
   const changed = previews.filter(({report}) => report.changed);
   let done = 0;
   const save = async (preview: Preview): Promise<void> => {
-    preview.report = await commit(desk, preview.plan, imported);
+    preview.report = await commit(desk, preview.plan, imported).catch(error =>
+      interrupted(preview.plan, error),
+    );
     onProgress?.('saving', ++done, changed.length);
   };
   // Routes that trade stops would wait on each other's locks, so they go one at a time.

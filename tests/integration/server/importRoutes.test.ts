@@ -227,6 +227,18 @@ test.each([
   expect(await everything()).toEqual([[], [], []]);
 });
 
+test('a route that is refused after its check is named', async () => {
+  const {db} = office.desk;
+  jest.spyOn(db, 'runTransaction').mockImplementationOnce(async (...check) => {
+    const checked = await db.runTransaction(...check);
+    await office.disableDriver(dana);
+    return checked;
+  });
+  await expect(outcomesOf(plan('North', dana, 'A'))).rejects.toThrow(
+    `The import stopped at 2030-01-18 North: The driver ${dana.email} is disabled.`,
+  );
+});
+
 test('10,000 items are imported, with progress', async () => {
   const items = Array.from({length: 5}, (_, index) => ({
     name: `Item ${index}`,
