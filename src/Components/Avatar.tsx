@@ -21,7 +21,7 @@ export function Avatar({
     <Disc fill="infoFill" size={size}>
       <Text
         aria-hidden
-        allowFontScaling={false}
+        capped
         variant={size === 'sm' ? 'strong' : 'heading'}
         color="info">
         {initials(name)}

@@ -51,7 +51,7 @@ export function Banner({
     <Row style={[styles.banner, {backgroundColor: colors[fill]}]}>
       {!narrow && <Icon name={icon} color={ink} />}
       <Column grow>
-        <Split least={164} aside={button}>
+        <Split end least={148} aside={button}>
           {title ? (
             <Text variant="strong" color={ink}>
               {title}

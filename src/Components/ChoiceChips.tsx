@@ -60,5 +60,9 @@ export function ChoiceChips<Value>({
 const styles = StyleSheet.create({
   line: {columnGap: SPACE.xs},
   filling: {flexGrow: 1, maxWidth: '100%'},
-  chip: {justifyContent: 'center', paddingHorizontal: SPACE.sm},
+  chip: {
+    justifyContent: 'center',
+    marginVertical: SPACE.xs,
+    paddingHorizontal: SPACE.sm,
+  },
 });

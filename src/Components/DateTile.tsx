@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
-import {LARGEST_SCALE, RADIUS, SIZE, SPACE} from '../constant/tokens';
+import {RADIUS, SIZE, SPACE} from '../constant/tokens';
 import {themedStyles, useTimeFormat} from '../hooks';
 import {Text} from './Text';
 
@@ -8,10 +8,10 @@ export function DateTile({date}: {date: string}): ReactElement {
   const {day, month} = useTimeFormat().tile(date);
   return (
     <View style={useStyles().tile}>
-      <Text variant="heading" maxFontSizeMultiplier={LARGEST_SCALE}>
+      <Text variant="heading" capped>
         {day}
       </Text>
-      <Text variant="label" color="link" maxFontSizeMultiplier={LARGEST_SCALE}>
+      <Text variant="label" color="link" capped>
         {month}
       </Text>
     </View>

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {LARGEST_SCALE, SIZE, SPACE} from '../constant/tokens';
+import {SIZE, SPACE} from '../constant/tokens';
 import {IconButton} from './IconButton';
 import {Column, Row, Split} from './Layout';
 import {Text} from './Text';
@@ -41,7 +41,8 @@ export function Header({
   trailing,
   action,
   compact = back || !!subtitle,
-}: HeaderProps & {compact?: boolean}): ReactElement {
+  lines = 2,
+}: HeaderProps & {compact?: boolean; lines?: number}): ReactElement {
   return (
     <Row gap="md" style={styles.header}>
       {back ? <BackButton /> : leading}
@@ -51,17 +52,13 @@ export function Header({
             <Text
               role="heading"
               variant={compact ? 'heading' : 'title'}
-              maxFontSizeMultiplier={LARGEST_SCALE}
-              numberOfLines={2}>
+              capped
+              numberOfLines={lines}>
               {title}
             </Text>
           ) : null}
           {subtitle ? (
-            <Text
-              variant="detail"
-              color="muted"
-              maxFontSizeMultiplier={LARGEST_SCALE}
-              numberOfLines={2}>
+            <Text variant="detail" color="muted" capped numberOfLines={lines}>
               {subtitle}
             </Text>
           ) : null}

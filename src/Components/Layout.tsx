@@ -47,6 +47,8 @@ interface SplitProps {
   aside?: ReactNode;
   /** The least room that the text keeps: in points at the usual text size, or all that its lines need. */
   least?: number | 'unwrapped';
+  /** Keeps a control at the far edge when it drops. */
+  end?: boolean;
 }
 
 /** Text with something beside it, which drops below when the text would be squeezed. */
@@ -54,13 +56,16 @@ export function Split({
   children,
   aside,
   least = 116,
+  end,
 }: SplitProps): ReactElement {
   const {fontScale} = useWindowDimensions();
   const flexBasis = least === 'unwrapped' ? 'auto' : least * fontScale;
   return (
     <View style={[styles.row, styles.wrap, styles.split]}>
       <View style={[styles.main, {flexBasis}]}>{children}</View>
-      {aside ? <View style={styles.aside}>{aside}</View> : null}
+      {aside ? (
+        <View style={[styles.aside, end && styles.end]}>{aside}</View>
+      ) : null}
     </View>
   );
 }
@@ -72,4 +77,5 @@ const styles = StyleSheet.create({
   split: {columnGap: SPACE.sm, rowGap: SPACE.xs},
   main: {flexGrow: 1, flexShrink: 1},
   aside: {maxWidth: '100%'},
+  end: {marginLeft: 'auto'},
 });

@@ -1,14 +1,20 @@
 import {useRef, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet, type ScrollViewProps} from 'react-native';
+import {ScrollView, type ScrollViewProps} from 'react-native';
 import {useReducedMotion} from 'react-native-reanimated';
 import {SIZE, SPACE} from '../constant/tokens';
-import {StatusChip} from './StatusChip';
+import {themedStyles} from '../hooks';
+import {Icon} from './Icon';
+import {Text} from './Text';
 import {Touchable} from './Touchable';
 
 /** For words that someone agrees to. While any lie below the fold, a button says so and turns the page. */
-export function ReadingArea(props: ScrollViewProps): ReactElement {
+export function ReadingArea({
+  inset,
+  ...props
+}: ScrollViewProps & {inset: number}): ReactElement {
   const {t} = useTranslation();
+  const styles = useStyles();
   const animated = !useReducedMotion();
   const scroll = useRef<ScrollView>(null);
   const [sizes] = useState({offset: 0, page: 0, content: 0});
@@ -21,7 +27,7 @@ export function ReadingArea(props: ScrollViewProps): ReactElement {
 
   /** Goes on from the lines that the button was covering. */
   function turnPage(): void {
-    const step = sizes.page - SIZE.target - SPACE.lg;
+    const step = sizes.page - SIZE.target - inset - SPACE.xl;
     scroll.current?.scrollTo({y: sizes.offset + step, animated});
   }
 
@@ -38,19 +44,31 @@ export function ReadingArea(props: ScrollViewProps): ReactElement {
         }
       />
       {more && (
-        <Touchable role="button" onPress={turnPage} style={styles.more}>
-          <StatusChip
-            roomy
-            tone="info"
-            icon="arrow-down"
-            label={t('common.readOn')}
-          />
+        <Touchable
+          role="button"
+          onPress={turnPage}
+          style={[
+            styles.more,
+            {minHeight: SIZE.target + inset, paddingBottom: inset},
+          ]}>
+          <Icon name="arrow-down" color="info" />
+          <Text capped variant="strong" color="info">
+            {t('common.readOn')}
+          </Text>
         </Touchable>
       )}
     </>
   );
 }
 
-const styles = StyleSheet.create({
-  more: {position: 'absolute', bottom: 0, alignSelf: 'center'},
-});
+const useStyles = themedStyles(colors => ({
+  more: {
+    position: 'absolute',
+    bottom: 0,
+    width: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    backgroundColor: colors.infoFill,
+  },
+}));

@@ -45,15 +45,14 @@ export function Screen({
   const insets = useSafeAreaInsets();
   // On a tab, the tab bar keeps clear of the home bar.
   const homeBar = header.back ? insets.bottom : 0;
+  const inset = footer ? 0 : homeBar;
   const onLayout = useToastFloor();
+  const {short} = useRoom();
   // Pinned as well as the footer, the header would leave a slit for the content.
-  const headerScrolls = useRoom().short && scroll;
+  const headerScrolls = short && scroll;
   const area = {
     refreshControl,
-    contentContainerStyle: [
-      styles.content,
-      {paddingBottom: SPACE.lg + (footer ? 0 : homeBar)},
-    ],
+    contentContainerStyle: [styles.content, {paddingBottom: SPACE.lg + inset}],
     children: (
       <>
         {headerScrolls && (
@@ -66,7 +65,7 @@ export function Screen({
     ),
   };
   const scrolling = reading ? (
-    <ReadingArea {...area} />
+    <ReadingArea {...area} inset={inset} />
   ) : (
     <ScrollArea {...area} ref={scrollRef} />
   );
@@ -81,7 +80,7 @@ export function Screen({
           paddingRight: insets.right,
         },
       ]}>
-      {!headerScrolls && <Header {...header} />}
+      {!headerScrolls && <Header {...header} lines={short ? 1 : 2} />}
       <Column grow onLayout={onLayout}>
         {scroll ? scrolling : children}
       </Column>

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {RADIUS, SPACE} from '../constant/tokens';
-import {themedStyles} from '../hooks';
+import {themedStyles, useRoom} from '../hooks';
 import {Header} from './Header';
 import {IconButton} from './IconButton';
 import {Overlay} from './Overlay';
@@ -28,6 +28,8 @@ export function Sheet({
   const {t} = useTranslation();
   const styles = useStyles();
   const {top, bottom} = useSafeAreaInsets();
+  // In large type, pinned buttons and the keyboard would leave no room for a field.
+  const pinned = !useRoom().narrow;
   return (
     <Overlay visible={visible} label={title} onClose={onClose}>
       <View style={[styles.above, {minHeight: top + SPACE.lg}]} />
@@ -45,8 +47,9 @@ export function Sheet({
         />
         <ScrollArea contentContainerStyle={styles.content}>
           {children}
+          {!pinned && footer}
         </ScrollArea>
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {pinned && footer ? <View style={styles.footer}>{footer}</View> : null}
       </View>
     </Overlay>
   );

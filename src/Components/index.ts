@@ -15,6 +15,7 @@ export {IconButton} from './IconButton';
 export {IconRow} from './IconRow';
 export {KeyboardRoom} from './KeyboardRoom';
 export {Column, Row, Split} from './Layout';
+export {LeadRow} from './LeadRow';
 export {Mark} from './Mark';
 export {OfflineBanner} from './OfflineBanner';
 export {OptionList, OptionPicker} from './OptionList';

@@ -1,13 +1,18 @@
 import {useWindowDimensions} from 'react-native';
 
-const NARROW = 240;
-const SHORT = 600;
+interface Room {
+  width: number;
+  height: number;
+  /** Long words need the whole width. */
+  narrow: boolean;
+  /** Whatever is pinned must be brief. */
+  short: boolean;
+}
 
-/** Whether the window is small for the size of its text: a small phone, or large type on any phone. */
-export function useRoom(): {narrow: boolean; short: boolean} {
-  const {width, height, fontScale} = useWindowDimensions();
-  return {
-    narrow: width / fontScale < NARROW,
-    short: height / fontScale < SHORT,
-  };
+/** The window, measured against its text: type at 200% leaves half the room each way. */
+export function useRoom(): Room {
+  const window = useWindowDimensions();
+  const width = window.width / window.fontScale;
+  const height = window.height / window.fontScale;
+  return {width, height, narrow: width < 240, short: height < 600};
 }

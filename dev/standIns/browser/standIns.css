@@ -1,6 +1,9 @@
 /* The system's text size. As on a phone, icons and the tab bar keep their size. */
 [dir='auto']:not(input, textarea, [style*='Ionicons'], [role='tab'] *) {
   zoom: var(--text-scale);
+  &[data-testid='capped'] {
+    zoom: min(var(--text-scale), var(--largest-scale));
+  }
 }
 :is(input, textarea)[dir='auto']:not([autocomplete='one-time-code']) {
   font-size: calc(16px * var(--text-scale));

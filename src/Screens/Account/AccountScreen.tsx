@@ -4,9 +4,8 @@ import {
   Avatar,
   Card,
   CardList,
-  Column,
   IconRow,
-  Row,
+  LeadRow,
   Screen,
   Text,
 } from '../../Components';
@@ -24,15 +23,12 @@ export function AccountScreen(): ReactElement {
   return (
     <Screen title={t('account.title')}>
       <Card>
-        <Row gap="md">
-          <Avatar name={driver.displayName} size="md" />
-          <Column grow>
-            <Text variant="heading">{driver.displayName}</Text>
-            <Text variant="detail" color="muted">
-              {organization.name}
-            </Text>
-          </Column>
-        </Row>
+        <LeadRow lead={<Avatar name={driver.displayName} size="md" />}>
+          <Text variant="heading">{driver.displayName}</Text>
+          <Text variant="detail" color="muted">
+            {organization.name}
+          </Text>
+        </LeadRow>
       </Card>
       <SharingCard />
       <SyncCard />

@@ -49,7 +49,7 @@ export function ItemRow({draft, item}: ItemProps): ReactElement {
     </Row>
   );
   return (
-    <Split least="unwrapped" aside={controls}>
+    <Split end least="unwrapped" aside={controls}>
       <Checkbox
         label={item.name}
         detail={detail}
@@ -61,5 +61,5 @@ export function ItemRow({draft, item}: ItemProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  controls: {paddingVertical: SPACE.xs},
+  controls: {justifyContent: 'flex-end', paddingVertical: SPACE.xs},
 });

@@ -8,6 +8,7 @@ import {
   Column,
   DateTile,
   Icon,
+  LeadRow,
   Row,
   Split,
   StatusChip,
@@ -54,21 +55,36 @@ export function ThreadCard({
     unsent,
   ];
 
+  const tile = date ? (
+    <DateTile date={date} />
+  ) : (
+    <View style={styles.office}>
+      <Icon name="headset" size="lg" color="onPrimary" />
+    </View>
+  );
+  const marks = (unsent || unread > 0) && (
+    <Row wrap>
+      {unsent && (
+        <StatusChip label={unsent} tone={failed ? 'danger' : 'warning'} />
+      )}
+      {unread > 0 && (
+        <View style={styles.badge}>
+          <Text variant="label" color="onPrimary">
+            {unread}
+          </Text>
+        </View>
+      )}
+    </Row>
+  );
+
   return (
     <Touchable
       role="button"
       aria-label={spoken.filter(Boolean).join(', ')}
       onPress={() => navigation.navigate('Thread', {threadId: id})}>
       <Card>
-        <Row gap="md">
-          {date ? (
-            <DateTile date={date} />
-          ) : (
-            <View style={styles.office}>
-              <Icon name="headset" size="lg" color="onPrimary" />
-            </View>
-          )}
-          <Column grow gap="xs">
+        <LeadRow lead={tile}>
+          <Column gap="xs">
             <Split
               aside={
                 when && (
@@ -81,31 +97,16 @@ export function ThreadCard({
               }>
               <Text variant="strong">{name}</Text>
             </Split>
-            <Row>
-              <Column grow>
-                <Text
-                  variant={unread > 0 ? 'notice' : 'detail'}
-                  color={unread > 0 ? 'text' : 'muted'}
-                  numberOfLines={2}>
-                  {preview}
-                </Text>
-              </Column>
-              {unsent && (
-                <StatusChip
-                  label={unsent}
-                  tone={failed ? 'danger' : 'warning'}
-                />
-              )}
-              {unread > 0 && (
-                <View style={styles.badge}>
-                  <Text variant="label" color="onPrimary">
-                    {unread}
-                  </Text>
-                </View>
-              )}
-            </Row>
+            <Split aside={marks}>
+              <Text
+                variant={unread > 0 ? 'notice' : 'detail'}
+                color={unread > 0 ? 'text' : 'muted'}
+                numberOfLines={2}>
+                {preview}
+              </Text>
+            </Split>
           </Column>
-        </Row>
+        </LeadRow>
       </Card>
     </Touchable>
   );

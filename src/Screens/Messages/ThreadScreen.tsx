@@ -15,7 +15,7 @@ import {
   Skeleton,
 } from '../../Components';
 import {SPACE} from '../../constant/tokens';
-import {useAppSelector, useLinks, useWorkspace} from '../../hooks';
+import {useAppSelector, useLinks, useRoom, useWorkspace} from '../../hooks';
 import type {ScreenProps} from '../../Navigations/params';
 import type {MessageView, ThreadView} from '../../services/messages/types';
 import {Composer} from './Composer';
@@ -52,6 +52,7 @@ function NoMessages({
 function Thread({id, title, date, unread}: ThreadView): ReactElement {
   const {t} = useTranslation();
   const {messages} = useWorkspace();
+  const {short} = useRoom();
   const links = useLinks();
   const dayName = useDayName();
   const {name, dispatchPhone, features} = useAppSelector(
@@ -103,7 +104,7 @@ function Thread({id, title, date, unread}: ThreadView): ReactElement {
       }>
       {!online && (
         <View style={styles.gutter}>
-          <OfflineBanner />
+          <OfflineBanner brief={short} />
         </View>
       )}
       {conversation?.threadId === id &&

@@ -3,7 +3,7 @@ import {createContext, useContext, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Text, Touchable} from '../../Components';
-import {LARGEST_SCALE, RADIUS, SPACE} from '../../constant/tokens';
+import {RADIUS, SPACE} from '../../constant/tokens';
 import {themedStyles} from '../../hooks';
 
 /** Whether the sheet covers the map. */
@@ -22,7 +22,7 @@ export function Grip(): ReactElement {
       onPress={raised ? collapse : expand}
       style={styles.grip}>
       <View style={styles.bar} />
-      <Text variant="label" color="muted" maxFontSizeMultiplier={LARGEST_SCALE}>
+      <Text variant="label" color="muted" capped>
         {t(raised ? 'day.route.showMap' : 'day.route.showList')}
       </Text>
     </Touchable>

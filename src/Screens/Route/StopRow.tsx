@@ -1,15 +1,18 @@
 import {useNavigation} from '@react-navigation/native';
 import {memo, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import {Column, Disc, Row, Split, Text, Touchable} from '../../Components';
+import {Disc, LeadRow, Row, Split, Text, Touchable} from '../../Components';
 import {TONES} from '../../constant/palette';
-import {LARGEST_SCALE, SPACE} from '../../constant/tokens';
+import {SPACE} from '../../constant/tokens';
 import type {Stop} from '../../domain/stop';
-import {useAppSelector, useTimeFormat} from '../../hooks';
+import {useAppSelector, useRoom, useTimeFormat} from '../../hooks';
 import {selectStop} from '../../redux/selectors';
 import {SendingChip} from '../Proof/SendingChip';
 import {STATUS_LOOKS} from '../Stop/statusLooks';
 import {ChangeChip, OverdueChip, StopStatusChip} from '../Stop/StopChips';
+
+/** In a narrower window, chips beside the address would leave it a word to a line. */
+const ROOM_FOR_CHIPS = 360;
 
 function Sequence({stop}: {stop: Stop}): ReactElement {
   const {tone} = STATUS_LOOKS[stop.status];
@@ -19,7 +22,7 @@ function Sequence({stop}: {stop: Stop}): ReactElement {
       <Text
         variant="strong"
         color={inHand ? 'onPrimary' : TONES[tone].ink}
-        maxFontSizeMultiplier={LARGEST_SCALE}>
+        capped>
         {stop.sequence}
       </Text>
     </Disc>
@@ -29,40 +32,38 @@ function Sequence({stop}: {stop: Stop}): ReactElement {
 function StopRowView({stopId}: {stopId: string}): ReactElement | null {
   const navigation = useNavigation();
   const format = useTimeFormat();
+  const {width} = useRoom();
   const stop = useAppSelector(state => selectStop(state, stopId));
   const proof = useAppSelector(state => state.proof.progress[stopId]);
   if (!stop) {
     return null;
   }
+  const beside = width >= ROOM_FOR_CHIPS;
+  const chips = (
+    <Row wrap={!beside} gap="xs" style={beside ? styles.beside : styles.below}>
+      <StopStatusChip status={stop.status} />
+      <OverdueChip stop={stop} />
+      {proof && proof.state !== 'received' && <SendingChip progress={proof} />}
+      <ChangeChip stopId={stopId} />
+    </Row>
+  );
   return (
     <Touchable
       role="button"
       onPress={() => navigation.navigate('Stop', {stopId})}
       style={styles.row}>
-      <Row gap="md">
-        <Sequence stop={stop} />
-        <Column grow>
-          <Split
-            aside={
-              <Column gap="xs" style={styles.chips}>
-                <StopStatusChip status={stop.status} />
-                <OverdueChip stop={stop} />
-                {proof && proof.state !== 'received' && (
-                  <SendingChip progress={proof} />
-                )}
-                <ChangeChip stopId={stopId} />
-              </Column>
-            }>
-            <Text variant="strong">{stop.recipientName}</Text>
-            <Text variant="detail" color="muted">
-              {stop.address}
-            </Text>
-            <Text variant="detail" color="muted">
-              {format.window(stop.windowStart, stop.windowEnd)}
-            </Text>
-          </Split>
-        </Column>
-      </Row>
+      <LeadRow lead={<Sequence stop={stop} />}>
+        <Split aside={beside && chips}>
+          <Text variant="strong">{stop.recipientName}</Text>
+          <Text variant="detail" color="muted">
+            {stop.address}
+          </Text>
+          <Text variant="detail" color="muted">
+            {format.window(stop.windowStart, stop.windowEnd)}
+          </Text>
+        </Split>
+        {!beside && chips}
+      </LeadRow>
     </Touchable>
   );
 }
@@ -71,5 +72,6 @@ export const StopRow = memo(StopRowView);
 
 const styles = StyleSheet.create({
   row: {paddingVertical: SPACE.md},
-  chips: {alignItems: 'flex-end'},
+  beside: {flexDirection: 'column', alignItems: 'flex-end'},
+  below: {marginTop: SPACE.xs},
 });

@@ -1,6 +1,5 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions} from 'react-native';
 import {
   Button,
   Column,
@@ -11,7 +10,7 @@ import {
 } from '../../Components';
 import {PING_RETENTION} from '../../domain/location';
 import {DAY} from '../../domain/time';
-import {useAction, useAppSelector, useWorkspace} from '../../hooks';
+import {useAction, useAppSelector, useRoom, useWorkspace} from '../../hooks';
 import type {ScreenProps} from '../../Navigations/params';
 
 const POINTS = [
@@ -31,8 +30,7 @@ export function ConsentScreen({
   const {t} = useTranslation();
   const {tracking} = useWorkspace();
   const organization = useAppSelector(state => state.profile.organization.name);
-  const {height, fontScale} = useWindowDimensions();
-  const fits = height / fontScale >= FULL_HEIGHT;
+  const fits = useRoom().height >= FULL_HEIGHT;
 
   function leave(): void {
     if (navigation.isFocused()) {

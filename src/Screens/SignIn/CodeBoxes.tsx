@@ -2,7 +2,7 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, TextInput, View} from 'react-native';
 import {Row, Text} from '../../Components';
-import {LARGEST_SCALE, RADIUS, SIZE} from '../../constant/tokens';
+import {RADIUS, SIZE} from '../../constant/tokens';
 import {CODE_LENGTH} from '../../domain/signIn';
 import {themedStyles, usePalette} from '../../hooks';
 
@@ -31,9 +31,7 @@ export function CodeBoxes({code, invalid, ...handlers}: Props): ReactElement {
               invalid && styles.invalid,
               place === cursor && styles.cursor,
             ]}>
-            <Text variant="title" maxFontSizeMultiplier={LARGEST_SCALE}>
-              {code[place]}
-            </Text>
+            <Text variant="title">{code[place]}</Text>
           </View>
         ))}
       </Row>

@@ -10,8 +10,8 @@ import {
   Text,
   useToastFloor,
 } from '../../Components';
-import {LARGEST_SCALE, RADIUS, SIZE, SPACE} from '../../constant/tokens';
-import {themedStyles} from '../../hooks';
+import {RADIUS, SIZE, SPACE} from '../../constant/tokens';
+import {themedStyles, useRoom} from '../../hooks';
 
 interface Props {
   title: string;
@@ -22,6 +22,7 @@ interface Props {
 export function HeroLayout({title, children}: Props): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
+  const {narrow} = useRoom();
   const onLayout = useToastFloor();
   const {top, bottom} = useSafeAreaInsets();
   return (
@@ -37,11 +38,13 @@ export function HeroLayout({title, children}: Props): ReactElement {
             <Text
               variant="brand"
               color="onPrimary"
-              maxFontSizeMultiplier={LARGEST_SCALE}
+
               style={styles.name}>
               {t('common.appName')}
             </Text>
-            <Text color="onPrimaryMuted">{t('signIn.tagline')}</Text>
+            {!narrow && (
+              <Text color="onPrimaryMuted">{t('signIn.tagline')}</Text>
+            )}
           </View>
           <View style={[styles.form, {paddingBottom: bottom + SPACE.lg}]}>
             <Text role="heading" variant="title">

@@ -2,7 +2,7 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Text} from '../../Components';
-import {LARGEST_SCALE, RADIUS, SIZE, SPACE} from '../../constant/tokens';
+import {RADIUS, SIZE, SPACE} from '../../constant/tokens';
 import type {SignaturePadProps} from '../../context/dependencies';
 import {themedStyles, useDependencies, useRoom} from '../../hooks';
 
@@ -24,11 +24,7 @@ export function SigningPad({empty, ...strokes}: Props): ReactElement {
       <SignaturePad accessibilityLabel={t('proof.signing.pad')} {...strokes} />
       {empty && (
         <View style={[StyleSheet.absoluteFill, styles.hint]}>
-          <Text
-            variant="large"
-            color="slate"
-            align="center"
-            maxFontSizeMultiplier={LARGEST_SCALE}>
+          <Text variant="large" color="slate" align="center" capped>
             {t('proof.signing.hint')}
           </Text>
         </View>

@@ -1,7 +1,15 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {Button, Column, Dialog, IconButton, Row, Text} from '../../Components';
+import {
+  Button,
+  Column,
+  Dialog,
+  IconButton,
+  Row,
+  Split,
+  Text,
+} from '../../Components';
 import {SPACE} from '../../constant/tokens';
 import {
   useAction,
@@ -30,14 +38,8 @@ export function NoteRow({note}: {note: NoteView}): ReactElement {
     note.unsent && t('stop.notes.unsent'),
     draft.unsaved && t('stop.notes.unsaved'),
   ];
-  return (
-    <Row gap="none" style={styles.row}>
-      <Column grow>
-        <Text>{note.text}</Text>
-        <Text variant="detail" color="muted">
-          {facts.filter(Boolean).join(' · ')}
-        </Text>
-      </Column>
+  const actions = (
+    <Row gap="none">
       <IconButton
         icon="create-outline"
         label={t('stop.notes.edit')}
@@ -48,6 +50,17 @@ export function NoteRow({note}: {note: NoteView}): ReactElement {
         label={t('stop.notes.delete.action')}
         onPress={() => setDoing('delete')}
       />
+    </Row>
+  );
+
+  return (
+    <Column style={styles.row}>
+      <Split end aside={actions}>
+        <Text>{note.text}</Text>
+        <Text variant="detail" color="muted">
+          {facts.filter(Boolean).join(' · ')}
+        </Text>
+      </Split>
       {doing === 'edit' && (
         <NoteSheet
           stopId={note.stopId}
@@ -74,7 +87,7 @@ export function NoteRow({note}: {note: NoteView}): ReactElement {
           onPress={remove.run}
         />
       </Dialog>
-    </Row>
+    </Column>
   );
 }
 

@@ -6,7 +6,7 @@ import {ProgressBar, Row, Split, Text} from '../../Components';
 import {RADIUS, SPACE} from '../../constant/tokens';
 import {isOverdue, type Stop} from '../../domain/stop';
 import {tally} from '../../domain/tally';
-import {useNow, usePalette, useTimeFormat} from '../../hooks';
+import {useNow, usePalette, useRoom, useTimeFormat} from '../../hooks';
 import {OVERDUE_CHECK} from '../Stop/StopChips';
 
 function Gradient(): ReactElement {
@@ -32,7 +32,7 @@ function Gradient(): ReactElement {
 
 function Figure({label, value}: {label: string; value: number}): ReactElement {
   return (
-    <View accessible style={styles.figure}>
+    <View accessible style={useRoom().narrow ? styles.line : styles.figure}>
       <Text variant="title" color="onPrimary">
         {value}
       </Text>
@@ -99,6 +99,12 @@ const styles = StyleSheet.create({
     padding: SPACE.lg,
     borderRadius: RADIUS.card,
     overflow: 'hidden',
+  },
+  line: {
+    width: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
   },
   figure: {flexGrow: 1, minWidth: '30%'},
 });

@@ -4,10 +4,9 @@ import {useTranslation} from 'react-i18next';
 import {shallowEqual} from 'react-redux';
 import {
   Card,
-  Column,
   DateTile,
+  LeadRow,
   ProgressBar,
-  Row,
   Split,
   StatusChip,
   Text,
@@ -46,28 +45,25 @@ function RouteRowView({route}: {route: Route}): ReactElement {
       role="button"
       onPress={() => navigation.navigate('Route', {routeId: route.id})}>
       <Card>
-        <Row gap="md">
-          <DateTile date={route.date} />
-          <Column grow>
-            <Split
-              aside={
-                <StatusChip
-                  label={t(`day.status.${route.status}`)}
-                  tone={STATUS_TONES[route.status]}
-                />
-              }>
-              <Text variant="strong">{route.name}</Text>
+        <LeadRow lead={<DateTile date={route.date} />}>
+          <Split
+            aside={
+              <StatusChip
+                label={t(`day.status.${route.status}`)}
+                tone={STATUS_TONES[route.status]}
+              />
+            }>
+            <Text variant="strong">{route.name}</Text>
+            <Text variant="detail" color="muted">
+              {counts.join(' · ')}
+            </Text>
+            {setbacks.length > 0 && (
               <Text variant="detail" color="muted">
-                {counts.join(' · ')}
+                {setbacks.join(' · ')}
               </Text>
-              {setbacks.length > 0 && (
-                <Text variant="detail" color="muted">
-                  {setbacks.join(' · ')}
-                </Text>
-              )}
-            </Split>
-          </Column>
-        </Row>
+            )}
+          </Split>
+        </LeadRow>
         {route.status === 'in_progress' && <ProgressBar share={share} />}
       </Card>
     </Touchable>

@@ -19,7 +19,12 @@ export function misfits(page: Page) {
     while (texts.nextNode()) {
       const text = texts.currentNode as Text;
       const holder = text.parentElement as Element;
-      if (holder.closest('[aria-hidden=true] *') || slides(holder)) {
+      const shortened = getComputedStyle(holder).textOverflow === 'ellipsis';
+      if (
+        holder.closest('[aria-hidden=true] *') ||
+        shortened ||
+        slides(holder)
+      ) {
         continue;
       }
       // A longer word may be wider than the phone.
