@@ -4,24 +4,14 @@ import type {
 } from '../../src/domain/completion';
 import {checkSerial} from '../../src/domain/draft/serial';
 import type {ReviewFlag} from '../../src/domain/review';
-import {isClosed, stopItemSchema, type StopPlan} from '../../src/domain/stop';
+import {isClosed, isSameOrder} from '../../src/domain/stop';
 import {dateInZone, MINUTE} from '../../src/domain/time';
-import {isSame} from '../core/digest';
 import type {ServerStop} from '../dispatch/serverStop';
 
 /** Whether each flag applies. One that is absent was not looked at. */
 export type Findings = Partial<Record<ReviewFlag, boolean>>;
 
 const CLOCK_TOLERANCE = 5 * MINUTE;
-
-function order({
-  recipientName,
-  address,
-  items,
-}: Pick<StopPlan, 'recipientName' | 'address' | 'items'>): object {
-  const byId = items.map(item => [item.id, stopItemSchema.parse(item)]);
-  return {recipientName, address, items: Object.fromEntries(byId)};
-}
 
 /** A completion that closed its stop stays sound when the stop is reopened later. */
 export function hasStopChanged(
@@ -32,9 +22,7 @@ export function hasStopChanged(
     completion.id,
   );
   const canCloseIt = stop.epoch === completion.epoch && !isClosed(stop);
-  return (
-    !(closedIt || canCloseIt) || !isSame(order(completion.record), order(stop))
-  );
+  return !(closedIt || canCloseIt) || !isSameOrder(completion.record, stop);
 }
 
 function hasOtherSerial({serial, actualSerial}: RecordedItem): boolean {

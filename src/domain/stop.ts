@@ -1,3 +1,4 @@
+import stableStringify from 'fast-json-stable-stringify';
 import {z} from 'zod';
 import {epoch, id, latitude, longitude, ownership, text} from './fields';
 import {LIMITS} from './limits';
@@ -114,6 +115,18 @@ export function isOverdue(
   now: number,
 ): boolean {
   return isAhead('arrived', stop.status) && now > stop.windowEnd;
+}
+
+type Order = Pick<StopPlan, 'recipientName' | 'address' | 'items'>;
+
+function spell({recipientName, address, items}: Order): string {
+  const byId = items.map(item => [item.id, stopItemSchema.parse(item)]);
+  return stableStringify([recipientName, address, Object.fromEntries(byId)]);
+}
+
+/** The same items, however they are listed, for the same person and address. */
+export function isSameOrder(a: Order, b: Order): boolean {
+  return spell(a) === spell(b);
 }
 
 export function needsPhotoByDefault(task: TaskType): boolean {

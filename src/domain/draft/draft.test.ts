@@ -37,6 +37,7 @@ describe('when dispatch edits the order', () => {
 
 test.each([
   [{sequence: 9}, 'current'],
+  [{items: [CANNULA, OXYGEN]}, 'current'],
   [LARGER_ORDER, 'edited'],
   [{status: 'cancelled' as const}, 'withdrawn'],
   [{epoch: 1}, 'withdrawn'],

@@ -2,7 +2,7 @@ import stableStringify from 'fast-json-stable-stringify';
 import {completionSchema, hashCompletion, type Completion} from '../completion';
 import type {Language} from '../fields';
 import type {Driver, Organization} from '../people';
-import type {Stop} from '../stop';
+import {isSameOrder, type Stop} from '../stop';
 import {answerFor, NO_ANSWER} from './items';
 import {findProblems} from './problems';
 import {clearSignature, vouchesFor} from './signing';
@@ -87,10 +87,6 @@ export function followVisit(draft: Draft, visit: Visit): Draft {
   return {...draft, visit, form: {...draft.form, items}};
 }
 
-function orderOf({recipientName, address, taskType, items}: Stop): string {
-  return stableStringify([recipientName, address, taskType, items]);
-}
-
 /** Submitting an `edited` draft still completes its stop. A `withdrawn` one only sends the proof. */
 export type Standing = 'current' | 'edited' | 'withdrawn';
 
@@ -99,7 +95,7 @@ export function standingOf({visit}: Draft, stop: Stop | undefined): Standing {
   if (stop?.status !== 'arrived' || stop.epoch !== visit.stop.epoch) {
     return 'withdrawn';
   }
-  return orderOf(stop) === orderOf(visit.stop) ? 'current' : 'edited';
+  return isSameOrder(stop, visit.stop) ? 'current' : 'edited';
 }
 
 /** Throws unless the draft is signed and has no problems. */
