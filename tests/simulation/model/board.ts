@@ -60,6 +60,8 @@ export async function createBoard({desk, held}: Office, report: Report) {
         // Triggers fire only in the stack's own project.
         if ('routeId' in row && isClosed(row)) {
           await settleRoute(desk, row.routeId);
+          const route = await held.route({id: row.routeId});
+          enter(paths.route(route.id), route, 'server');
         }
       }
     },
