@@ -150,7 +150,7 @@ service cloud.firestore {
         let completion = getAfter(
           /databases/$(database)/documents/drivers/$(request.auth.uid)/completions/$(stop.completionId)
         ).data;
-        return completion.stopId == stopId && completion.epoch == stop.epoch;
+        return isId(stop.completionId) && completion.stopId == stopId && completion.epoch == stop.epoch;
       }
 
       function isExplained(stop) {

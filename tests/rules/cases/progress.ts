@@ -8,6 +8,7 @@ import {
 import {
   allows,
   but,
+  named,
   refuses,
   set,
   together,
@@ -125,6 +126,11 @@ export const progress: Case[] = [
     'completed with the completion of an earlier epoch',
     update(stop, completed),
     [stop, but(completion, {epoch: 0})],
+  ),
+  refuses(
+    'completed with a number for its completionId',
+    update(stop, {...completed, completionId: 5}),
+    [stop, named(completion, '5')],
   ),
   refuses(
     'a change to arrivedAt once it is set',
