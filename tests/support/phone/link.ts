@@ -17,6 +17,16 @@ export type Interceptor = (
 
 export const never = <T>() => new Promise<T>(() => {});
 
+const LOCK_TIMED_OUT = /Transaction lock timeout|Service call error/;
+
+/** A busy emulator soon gives up on a lock. The app would back off, and a test's clock stands still. */
+const outwaitingLocks = (commit: () => Promise<void>, tries = 5) =>
+  commit().catch(error =>
+    tries > 1 && LOCK_TIMED_OUT.test(error.message)
+      ? outwaitingLocks(commit, tries - 1)
+      : Promise.reject(error),
+  );
+
 /** The way from one phone to the server, and the faults on it. It outlasts restarts. */
 export function createLink(network: () => 'online' | 'offline' | 'silent') {
   const interceptors = new Set<Interceptor>();
@@ -77,7 +87,9 @@ export function createLink(network: () => 'online' | 'offline' | 'silent') {
           count: query =>
             withToken({op: 'count', query}, () => documents.count(query)),
           commit: writes =>
-            withToken({op: 'commit', writes}, () => documents.commit(writes)),
+            withToken({op: 'commit', writes}, () =>
+              outwaitingLocks(() => documents.commit(writes)),
+            ),
         };
       },
       listeners: {
