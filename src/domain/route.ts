@@ -45,13 +45,3 @@ export function deriveRouteStatus(
 export function isOpen(status: RouteStatus): boolean {
   return status === 'assigned' || status === 'in_progress';
 }
-
-/** Those of the route's stops that are at hand, in its order. */
-export function stopsOf(
-  route: Pick<Route, 'stopIds'> | undefined,
-  stops: Record<string, Stop>,
-): Stop[] {
-  return (route?.stopIds ?? [])
-    .map(stopId => stops[stopId])
-    .filter(stop => stop !== undefined);
-}

@@ -1,6 +1,7 @@
 import {createSelector} from '@reduxjs/toolkit';
-import {stopsOf, type Route} from '../domain/route';
+import type {Route} from '../domain/route';
 import type {Stop} from '../domain/stop';
+import {tally} from '../domain/tally';
 import type {StopChange} from '../services/day/types';
 import type {AppState} from './store';
 
@@ -23,23 +24,25 @@ export function selectChange(
   return state.changes.find(change => change.stopId === stopId)?.kind;
 }
 
-export const selectRouteStops = createSelector(
-  [selectRoute, (state: AppState) => state.day.stops],
-  stopsOf,
-);
+const NO_STOPS: Stop[] = [];
+
+export function selectRouteStops(state: AppState, routeId: string): Stop[] {
+  return state.day.stopsByRoute[routeId] ?? NO_STOPS;
+}
+
+export const selectRouteTally = createSelector([selectRouteStops], tally);
 
 /** Today's work: started routes first, whatever their date, then the others that are due. */
 export const selectDueStops = createSelector(
   [(state: AppState) => state.day],
-  ({routes, stops, today}) =>
-    [
+  ({routes, stopsByRoute, today}) => {
+    const due = [
       ...routes.filter(route => route.status === 'in_progress'),
       ...routes.filter(
         route => route.status !== 'in_progress' && route.date <= today,
       ),
-    ].reduce<Stop[]>(
-      (due, route) =>
-        due.concat(selectRouteStops.memoizedResultFunc(route, stops)),
-      [],
-    ),
+    ];
+    // On every tap, and `flatMap` is many times slower.
+    return NO_STOPS.concat(...due.map(({id}) => stopsByRoute[id] ?? NO_STOPS));
+  },
 );

@@ -34,7 +34,7 @@ function showLongestRoute() {
   const update = renderSignedIn(
     <RouteScreen route={{params: {routeId: route.id}}} />,
     {
-      day: {routes: [route], stops},
+      day: {routes: [route], stops, stopsByRoute: {north: all}},
       changes: [],
       messages: {threads: []},
       proof: {progress: {}},
@@ -59,9 +59,11 @@ test('with no map the list stands alone, and starts with a few of its rows', () 
 
 test('an arrival, which also starts the route, renders one row again', () => {
   const {route, stops, stop, rowsRenderedBy} = showLongestRoute();
+  const after = {...stops, stop3: stop(3, 'arrived')};
   const day = {
     routes: [{...route, status: 'in_progress', stopIds: [...route.stopIds]}],
-    stops: {...stops, stop3: stop(3, 'arrived')},
+    stops: after,
+    stopsByRoute: {north: Object.values(after)},
   };
   expect(rowsRenderedBy({day})).toEqual([3]);
   expect(screen.getByText('Arrived')).toBeOnTheScreen();

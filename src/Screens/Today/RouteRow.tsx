@@ -1,7 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {shallowEqual} from 'react-redux';
 import {
   Card,
   DateTile,
@@ -14,9 +13,8 @@ import {
 } from '../../Components';
 import type {Tone} from '../../constant/palette';
 import type {Route, RouteStatus} from '../../domain/route';
-import {tally} from '../../domain/tally';
 import {useAppSelector} from '../../hooks';
-import {selectRouteStops} from '../../redux/selectors';
+import {selectRouteTally} from '../../redux/selectors';
 
 const STATUS_TONES: Record<RouteStatus, Tone> = {
   assigned: 'neutral',
@@ -28,9 +26,8 @@ const STATUS_TONES: Record<RouteStatus, Tone> = {
 function RouteRowView({route}: {route: Route}): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {total, completed, failed, cancelled, share} = useAppSelector(
-    state => tally(selectRouteStops(state, route.id)),
-    shallowEqual,
+  const {total, completed, failed, cancelled, share} = useAppSelector(state =>
+    selectRouteTally(state, route.id),
   );
   const counts = [
     t('day.count.stops', {count: total}),

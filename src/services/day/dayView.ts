@@ -1,4 +1,4 @@
-import {stopsOf, type Route} from '../../domain/route';
+import type {Route} from '../../domain/route';
 import type {Stop} from '../../domain/stop';
 import {groupBy} from '../../lib/groupBy';
 import {createSignal, type Signal} from '../../lib/signal';
@@ -26,6 +26,7 @@ export function createDayView(
     today: today.get(),
     routes: [],
     stops: {},
+    stopsByRoute: {},
   });
 
   function reviseStops(stopIds: string[]): Record<string, Stop> {
@@ -61,26 +62,38 @@ export function createDayView(
 
   function publish(stopIds: string[]): void {
     const stops = stopIds.length > 0 ? reviseStops(stopIds) : state.get().stops;
-    const byRoute = groupBy(Object.values(stops), stop => stop.routeId);
+    const stopsByRoute = Object.fromEntries(
+      groupBy(
+        Object.values(stops).sort((a, b) => a.sequence - b.sequence),
+        stop => stop.routeId,
+      ),
+    );
     state.set({
       loaded: server.loaded.get(),
       today: today.get(),
       routes: [...server.routes().values()]
         .sort(byDateThenName)
-        .map(held => reviseRoute(held, byRoute.get(held.id) ?? [])),
+        .map(held => reviseRoute(held, stopsByRoute[held.id] ?? [])),
       stops,
+      stopsByRoute,
     });
   }
 
-  /** A step moves no stop between routes, so a tap leaves the other routes alone. */
+  /** A step neither moves a stop nor renumbers it, so a tap leaves the other routes alone. */
   function publishSteps(stopIds: string[]): void {
     const stops = reviseStops(stopIds);
     const touched = new Set(stopIds.map(id => stops[id]?.routeId));
+    const stopsByRoute = {...state.get().stopsByRoute};
     const routes = state.get().routes.map(shown => {
-      const held = touched.has(shown.id) && server.routes().get(shown.id);
-      return held ? reviseRoute(held, stopsOf(shown, stops)) : shown;
+      const held = server.routes().get(shown.id);
+      if (!held || !touched.has(held.id)) {
+        return shown;
+      }
+      const own = shown.stopIds.flatMap(id => stops[id] ?? []);
+      stopsByRoute[held.id] = own;
+      return reviseRoute(held, own);
     });
-    state.set({...state.get(), routes, stops});
+    state.set({...state.get(), routes, stops, stopsByRoute});
   }
 
   publish([...server.stops().keys()]);

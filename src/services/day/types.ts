@@ -13,6 +13,8 @@ export interface Day {
   /** By date, then name. `stopIds` is in sequence order, and `status` follows the stops. */
   routes: Route[];
   stops: Record<string, Stop>;
+  /** In sequence order. A route whose stops have not arrived has no entry. */
+  stopsByRoute: Record<string, Stop[]>;
 }
 
 /** Something dispatch did to a route that was already on the phone. */
