@@ -113,13 +113,14 @@ export async function createPhone({
       );
       return app.session.submitCode(driver.email, '000000').finally(restore);
     },
-    /** Also waits for the day to load. */
+    /** Also waits for the day to load, and for live changes to flow. */
     async signIn(driver: Driver) {
       const problem = await phone.enterCode(driver);
       if (problem) {
         throw new Error(`Sign-in failed: ${problem.reason}`);
       }
       await phone.workspace.day.refresh();
+      await link.listening();
       return phone.workspace;
     },
     setNetwork: (network: 'online' | 'offline' | 'silent') =>

@@ -66,10 +66,7 @@ export async function setUpMessaging() {
   /** Oldest first, as the screen reads. */
   const shown = () => [...(state().conversation?.messages ?? [])].reverse();
 
-  /**
-   * Waits until both listeners have heard from the server, and nothing more is being fetched.
-   * The emulator can miss a write that races a listener's start.
-   */
+  /** Waits until both listeners have heard from the server, and nothing more is being fetched. */
   async function settled() {
     await eventually(() =>
       expect([state().loaded, wire.listening.size]).toEqual([true, 2]),

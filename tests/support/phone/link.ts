@@ -1,6 +1,8 @@
+import assert from 'node:assert';
 import {setImmediate as nextTurn} from 'node:timers/promises';
 import {CodedError} from '../../../src/lib/codedError';
 import type {Backend, Query, Write} from '../../../src/services/ports/backend';
+import {eventually} from '../eventually';
 
 export type Request =
   | {op: 'read'; path: string}
@@ -32,6 +34,7 @@ export function createLink(network: () => 'online' | 'offline' | 'silent') {
   const interceptors = new Set<Interceptor>();
   const requests: Request[] = [];
   const atServer = new Set<Promise<unknown>>();
+  const unanswered = new Set<Query>();
   let expired = false;
 
   function track<T>(answer: Promise<T>) {
@@ -99,19 +102,23 @@ export function createLink(network: () => 'online' | 'offline' | 'silent') {
           let unlisten = () => {};
           withToken({op: 'listen', query}, async () => {
             if (wanted) {
+              unanswered.add(query);
               unlisten = real.listeners.listen(
                 query,
-                // A stream that loses a snapshot is broken, and says so.
-                snapshot =>
-                  network() === 'online' && !expired
+                snapshot => {
+                  unanswered.delete(query);
+                  // A stream that loses a snapshot is broken, and says so.
+                  return network() === 'online' && !expired
                     ? onSnapshot(snapshot)
-                    : onError(new CodedError('unavailable', 'Broken')),
+                    : onError(new CodedError('unavailable', 'Broken'));
+                },
                 onError,
               );
             }
           }).catch(onError);
           return () => {
             wanted = false;
+            unanswered.delete(query);
             unlisten();
           };
         },
@@ -131,6 +138,8 @@ export function createLink(network: () => 'online' | 'offline' | 'silent') {
         await nextTurn();
       }
     },
+    /** Waits until each listener has heard from the server. The emulator can miss a write that races one's start. */
+    listening: () => eventually(() => assert.equal(unanswered.size, 0)),
     /** Returns the way to take the interceptor out again. */
     intercept(interceptor: Interceptor) {
       interceptors.add(interceptor);
