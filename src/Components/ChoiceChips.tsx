@@ -1,12 +1,14 @@
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import {SPACE} from '../constant/tokens';
+import {ICON_SIZE, SPACE} from '../constant/tokens';
 import {useDependencies} from '../hooks';
 import {chunk} from '../lib/chunk';
 import {Row} from './Layout';
 import type {ChoiceProps} from './OptionList';
 import {StatusChip} from './StatusChip';
 import {Touchable} from './Touchable';
+
+const TICK_WIDTH = ICON_SIZE.sm + SPACE.xs;
 
 /** One choice among a few short ones. They fill their line, and wrap in twos or threes so that none is left alone. */
 export function ChoiceChips<Value>({
@@ -16,6 +18,10 @@ export function ChoiceChips<Value>({
   onSelect,
 }: ChoiceProps<Value>): ReactElement {
   const {haptics} = useDependencies().ports;
+  // The tick's room is shared out until it shows, so that choosing does not wrap the line under the finger.
+  const chosen = options.some(({value}) => value === selected);
+  const paddingHorizontal =
+    SPACE.sm + (chosen ? 0 : TICK_WIDTH / 2 / options.length);
 
   function chip(option: (typeof options)[number]): ReactElement {
     const checked = option.value === selected;
@@ -35,7 +41,7 @@ export function ChoiceChips<Value>({
           label={option.label}
           tone={checked ? 'info' : 'neutral'}
           icon={checked ? 'checkmark' : undefined}
-          style={styles.chip}
+          style={[styles.chip, {paddingHorizontal}]}
         />
       </Touchable>
     );
@@ -63,6 +69,5 @@ const styles = StyleSheet.create({
   chip: {
     justifyContent: 'center',
     marginVertical: SPACE.xs,
-    paddingHorizontal: SPACE.sm,
   },
 });

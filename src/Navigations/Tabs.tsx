@@ -44,16 +44,19 @@ function tab(glyph: Glyph, title: string): BottomTabNavigationOptions {
   };
 }
 
+function badge(count: number, label: string): BottomTabNavigationOptions {
+  return count > 0
+    ? {tabBarBadge: count > 99 ? '99+' : count, tabBarAccessibilityLabel: label}
+    : {};
+}
+
 export function Tabs(): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
   const {colors} = usePalette();
   const {bottom} = useSafeAreaInsets();
   const unread = useAppSelector(state => state.messages.unread);
-  const badge: BottomTabNavigationOptions = {
-    tabBarBadge: unread > 99 ? '99+' : unread,
-    tabBarAccessibilityLabel: t('common.tabs.unread', {count: unread}),
-  };
+  const failed = useAppSelector(state => state.sync.failed.length);
   return (
     <Bar.Navigator
       screenOptions={{
@@ -77,13 +80,16 @@ export function Tabs(): ReactElement {
         component={ThreadListScreen}
         options={{
           ...tab('chatbubbles', t('common.tabs.messages')),
-          ...(unread > 0 && badge),
+          ...badge(unread, t('common.tabs.unread', {count: unread})),
         }}
       />
       <Bar.Screen
         name="Account"
         component={AccountScreen}
-        options={tab('person', t('account.title'))}
+        options={{
+          ...tab('person', t('account.title')),
+          ...badge(failed, t('common.tabs.failed', {failed})),
+        }}
       />
     </Bar.Navigator>
   );

@@ -49,7 +49,7 @@ export function ItemRow({draft, item}: ItemProps): ReactElement {
     </Row>
   );
   return (
-    <Split end least="unwrapped" aside={controls}>
+    <Split end least={counted ? 'unwrapped' : 176} aside={controls}>
       <Checkbox
         label={item.name}
         detail={detail}

@@ -26,6 +26,7 @@ export const common = {
       'These settings are missing or not valid: {{names}}. Ask whoever built the app to correct them in .env and build it again.',
   },
   tabs: {
+    failed: 'Account, {{failed}} not sent',
     messages: 'Messages',
     unread_one: 'Messages, {{count}} unread',
     unread_other: 'Messages, {{count}} unread',

@@ -29,6 +29,7 @@ export const common: typeof english = {
       'Estos ajustes faltan o no son válidos: {{names}}. Pida a quien compiló la app que los corrija en .env y la compile de nuevo.',
   },
   tabs: {
+    failed: 'Cuenta, {{failed}} sin enviar',
     messages: 'Mensajes',
     unread_one: 'Mensajes, {{count}} sin leer',
     unread_other: 'Mensajes, {{count}} sin leer',
