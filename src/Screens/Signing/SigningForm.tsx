@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {Button, Column, FieldError, Row, Screen} from '../../Components';
 import {termsOf} from '../../domain/draft/signing';
 import type {Draft} from '../../domain/draft/types';
@@ -83,9 +84,11 @@ export function SigningForm({draft}: {draft: Draft}): ReactElement {
       }>
       <Statement terms={terms} />
       <SignedOrder terms={terms} date={today} />
-      <Column>
+      <Column style={styles.signer}>
         <SignerLine {...terms.signer} />
       </Column>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({signer: {marginTop: 'auto'}});
