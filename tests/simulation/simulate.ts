@@ -1,3 +1,4 @@
+import {inspect} from 'node:util';
 import fc from 'fast-check';
 import type {Interceptor} from '../support/phone/link';
 import {anyDay} from './commands';
@@ -64,7 +65,7 @@ export async function simulate(
     ? [
         `The day with seed ${seed} failed.`,
         ...(shrinkFor ? [`Its commands:${result.counterexample}`] : []),
-        (result.errorInstance as Error).stack,
+        inspect(result.errorInstance),
         `To live it again: npm run soak -- --replay ${seed}`,
       ].join('\n')
     : null;
