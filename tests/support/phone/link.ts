@@ -22,7 +22,10 @@ export const never = <T>() => new Promise<T>(() => {});
 const LOCK_TIMED_OUT = /Transaction lock timeout|Service call error/;
 
 /** A busy emulator soon gives up on a lock. The app would back off, and a test's clock stands still. */
-const outwaitingLocks = (commit: () => Promise<void>, tries = 5) =>
+const outwaitingLocks = (
+  commit: () => Promise<void>,
+  tries = 5,
+): Promise<void> =>
   commit().catch(error =>
     tries > 1 && LOCK_TIMED_OUT.test(error.message)
       ? outwaitingLocks(commit, tries - 1)
