@@ -2,7 +2,6 @@ import {
   FieldValue,
   type DocumentSnapshot,
   type Timestamp,
-  type Transaction,
 } from 'firebase-admin/firestore';
 import {z} from 'zod';
 import {id, text} from '../../src/domain/fields';
@@ -54,9 +53,9 @@ export async function sendMessage(
   });
 }
 
+/** Read outside the transaction, whose lock would hold up the driver's next message. A marker only rises, so none is needed. */
 async function lastSeen(
   desk: Desk,
-  transaction: Transaction,
   {driverId, threadId, messageId}: z.output<typeof seen>,
 ): Promise<DocumentSnapshot | undefined> {
   const messages = desk.db.collection(paths.allOwn(driverId, 'messages'));
@@ -65,9 +64,9 @@ async function lastSeen(
       .where('threadId', '==', threadId)
       .orderBy('receivedAt', 'desc')
       .limit(1);
-    return (await transaction.get(newest)).docs[0];
+    return (await newest.get()).docs[0];
   }
-  const message = await transaction.get(messages.doc(messageId));
+  const message = await messages.doc(messageId).get();
   if (message.get('threadId') !== threadId) {
     throw new Refusal(
       'not-found',
@@ -91,9 +90,9 @@ export async function markThreadRead(
       'thread',
     );
     const marker: Timestamp | null = thread.get('dispatchReadAt');
-    const readAt: Timestamp | undefined = (
-      await lastSeen(desk, transaction, request)
-    )?.get('receivedAt');
+    const readAt: Timestamp | undefined = (await lastSeen(desk, request))?.get(
+      'receivedAt',
+    );
     const changed =
       readAt !== undefined && (marker === null || readAt > marker);
     if (changed) {
