@@ -1,5 +1,6 @@
 import {DateTime} from 'luxon';
 import {LIMITS} from '../../src/domain/limits';
+import {paths} from '../../src/domain/paths';
 import {HOUR} from '../../src/domain/time';
 import {expect, test} from '../support/browser';
 import {button, shown, stopRows} from '../support/browser/screens';
@@ -138,6 +139,22 @@ test('the driver sees what dispatch added, cancelled and took away', async ({
   await button(page, 'Open stop').click();
   await expect(shown(page, 'Stop 3')).toBeVisible();
   await expect(shown(page, '2 of 3 · Route 1')).toBeVisible();
+});
+
+test('Today shows the rest of the day when one stop cannot be read, and says so', async ({
+  page,
+  phone,
+  office,
+  driver,
+}) => {
+  const {stops} = await office.addRoute(driver);
+  await office.desk.db.doc(paths.stop(stops[0].id)).update({lat: 'north'});
+
+  await phone.signIn(driver);
+
+  await expect(shown(page, stops[1].recipientName)).toBeVisible();
+  await expect(shown(page, /could not be read/)).toBeVisible();
+  await phone.checkScreen('today-incomplete');
 });
 
 test('the longest route draws only the rows near the screen, and scrolls to its end', async ({

@@ -1,7 +1,13 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {RefreshControl} from 'react-native';
-import {Avatar, IconButton, OfflineBanner, Screen} from '../../Components';
+import {
+  Avatar,
+  Banner,
+  IconButton,
+  OfflineBanner,
+  Screen,
+} from '../../Components';
 import {MINUTE} from '../../domain/time';
 import {useAppSelector, useNow, usePalette} from '../../hooks';
 import {partOfDay} from '../../lib/timeFormat';
@@ -16,6 +22,7 @@ export function TodayScreen(): ReactElement {
   const {colors} = usePalette();
   const {driver, organization} = useAppSelector(state => state.profile);
   const [name] = driver.displayName.trim().split(/[\s,]+/);
+  const incomplete = useAppSelector(state => state.day.incomplete);
   const now = useNow(MINUTE);
   // Apart, so that only the control that was used spins.
   const pull = useRefresh();
@@ -43,6 +50,7 @@ export function TodayScreen(): ReactElement {
         />
       }>
       <OfflineBanner />
+      {incomplete && <Banner tone="danger" text={t('day.incomplete')} />}
       <SignedDraftsNotice />
       <ChangesNotice />
       <SharingNotice />

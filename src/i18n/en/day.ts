@@ -15,6 +15,8 @@ export const day = {
     title: 'Your routes have not loaded',
     help: 'Move to where you have a signal, and they will appear.',
   },
+  incomplete:
+    'A route or stop could not be read, so it may be missing or out of date. Call your dispatch office.',
   summary: {
     completed: 'Completed',
     toGo: 'To go',

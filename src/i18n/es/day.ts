@@ -17,6 +17,8 @@ export const day: typeof english = {
     title: 'Sus rutas no se han cargado',
     help: 'Vaya a un lugar con señal y aparecerán.',
   },
+  incomplete:
+    'No se pudo leer una ruta o parada, así que puede faltar o no estar al día. Llame a su oficina de despacho.',
   summary: {
     completed: 'Completadas',
     toGo: 'Por hacer',

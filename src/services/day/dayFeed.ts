@@ -1,26 +1,13 @@
-import type {z} from 'zod';
 import {paths} from '../../domain/paths';
 import {routeSchema} from '../../domain/route';
 import {stopSchema} from '../../domain/stop';
 import {coalesce} from '../../lib/coalesce';
 import type {Signal} from '../../lib/signal';
-import type {Query, ServerDocument} from '../ports/backend';
+import type {Query} from '../ports/backend';
 import type {Core} from '../workspace/types';
+import {listingParser} from './listing';
 import {belongsOnPhone, type ServerDay} from './serverDay';
 import type {Day} from './types';
-
-/** Every snapshot lists every document, and those that did not change are the same objects. */
-function parsingOnce<Row>(
-  schema: z.ZodType<Row>,
-): (documents: ServerDocument[]) => Row[] {
-  const parsed = new WeakMap<ServerDocument, Row>();
-  return documents =>
-    documents.map(document => {
-      const row = parsed.get(document) ?? schema.parse(document);
-      parsed.set(document, row);
-      return row;
-    });
-}
 
 /** Keeps the server's rows current, and returns the refresh. */
 export async function feedDay(
@@ -30,8 +17,8 @@ export async function feedDay(
   today: Signal<string>,
 ): Promise<() => Promise<boolean>> {
   const {identity, database, documents} = core;
-  const parseRoutes = parsingOnce(routeSchema);
-  const parseStops = parsingOnce(stopSchema);
+  const parseRoutes = listingParser(routeSchema);
+  const parseStops = listingParser(stopSchema);
 
   const current = (collection: string): Query => ({
     collection,
@@ -46,9 +33,19 @@ export async function feedDay(
   });
 
   function absorb(listings: Parameters<ServerDay['absorb']>[1]): Promise<void> {
-    return database.transaction(tx =>
-      server.absorb(tx, listings, day.get().stops),
-    );
+    return database.transaction(async tx => {
+      await server.absorb(tx, listings, day.get().stops);
+      const answers = {...server.answers.get()};
+      for (const kind of ['routes', 'stops'] as const) {
+        const malformedIds = listings[kind]?.malformedIds;
+        if (malformedIds) {
+          answers[kind] = malformedIds.length > 0 ? 'partial' : 'whole';
+        }
+      }
+      if (JSON.stringify(answers) !== JSON.stringify(server.answers.get())) {
+        await server.answers.save(tx, answers);
+      }
+    });
   }
 
   async function fetchDay(): Promise<void> {
@@ -57,18 +54,9 @@ export async function feedDay(
       documents.query(current(paths.routes)).then(parseRoutes),
       documents.query(current(paths.stops)).then(parseStops),
     ]);
-    await database.transaction(async tx => {
-      await server.absorb(
-        tx,
-        {
-          routes: {rows: routes, heldBefore: heldRoutes},
-          stops: {rows: stops, heldBefore: heldStops},
-        },
-        day.get().stops,
-      );
-      if (!server.loaded.get()) {
-        await server.loaded.save(tx, true);
-      }
+    await absorb({
+      routes: {...routes, heldBefore: heldRoutes},
+      stops: {...stops, heldBefore: heldStops},
     });
   }
 
@@ -95,16 +83,16 @@ export async function feedDay(
   core.onCatchUp(refresh);
   core.watch(
     () => current(paths.routes),
-    async snapshot => absorb({routes: {rows: parseRoutes(snapshot.documents)}}),
+    async snapshot => absorb({routes: parseRoutes(snapshot.documents)}),
   );
   core.watch(
     () => current(paths.stops),
-    async snapshot => absorb({stops: {rows: parseStops(snapshot.documents)}}),
+    async snapshot => absorb({stops: parseStops(snapshot.documents)}),
   );
   core.onPurge(async tx => {
     await server.absorb(tx, {routes: {rows: []}, stops: {rows: []}}, {});
     await server.changes.save(tx, []);
-    await server.loaded.save(tx, false);
+    await server.answers.save(tx, {});
   });
   return refresh;
 }

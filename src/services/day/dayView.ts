@@ -23,6 +23,7 @@ export function createDayView(
 ): Signal<Day> {
   const state = createSignal<Day>({
     loaded: false,
+    incomplete: false,
     today: today.get(),
     routes: [],
     stops: {},
@@ -68,8 +69,10 @@ export function createDayView(
         stop => stop.routeId,
       ),
     );
+    const answers = server.answers.get();
     state.set({
-      loaded: server.loaded.get(),
+      loaded: 'routes' in answers && 'stops' in answers,
+      incomplete: Object.values(answers).includes('partial'),
       today: today.get(),
       routes: [...server.routes().values()]
         .sort(byDateThenName)
@@ -101,7 +104,7 @@ export function createDayView(
   steps.turnover.subscribe(actions =>
     publishSteps(actions.map(({payload}) => payload.stopId)),
   );
-  [starts.waiting, server.loaded, today].forEach(source =>
+  [starts.waiting, server.answers, today].forEach(source =>
     source.subscribe(() => publish([])),
   );
   return state;

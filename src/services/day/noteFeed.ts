@@ -2,6 +2,7 @@ import {noteSchema, type Note} from '../../domain/note';
 import {paths} from '../../domain/paths';
 import {chunk} from '../../lib/chunk';
 import {coalesce} from '../../lib/coalesce';
+import {parseEach} from '../../lib/parseEach';
 import type {Transaction} from '../database/database';
 import type {Core} from '../workspace/types';
 import type {ServerDay} from './serverDay';
@@ -31,10 +32,7 @@ export function feedNotes(
       ),
     );
     await core.database.transaction(tx =>
-      store(
-        tx,
-        answers.flat().map(document => noteSchema.parse(document)),
-      ),
+      store(tx, parseEach(noteSchema, answers.flat())),
     );
     // A catch-up that began meanwhile has asked for all of them again.
     fetched = fetched === known ? new Set(stopIds) : fetched;

@@ -4,22 +4,19 @@ import {createEmitter, type Events, type Signal} from '../../lib/signal';
 import type {Reader, Transaction} from '../database/database';
 import {loadRowTable, type Rows, type RowTable} from '../database/rowTable';
 import {loadSetting, type Setting} from '../database/setting';
+import type {Listing} from './listing';
 import {joinRoutes, joinStops} from './progress';
 import {findStopChanges} from './stopChanges';
 import type {StopChange} from './types';
 
-/** Everything of one kind that the server had for this driver. */
-export interface Listing<Row> {
-  rows: Row[];
-  /** What the phone held when it asked. Whatever has come or gone since is fresher than the answer. */
-  heldBefore?: Rows<Row>;
-}
+/** Whether the server's last listing of each kind could be read whole. Missing until there has been one. */
+type Answers = Partial<Record<'routes' | 'stops', 'whole' | 'partial'>>;
 
 /** Routes and stops as the server has confirmed them. */
 export interface ServerDay {
   routes(): Rows<Route>;
   stops(): Rows<Stop>;
-  loaded: Setting<boolean>;
+  answers: Setting<Answers>;
   changes: Setting<StopChange[]>;
   /** After each commit that changed a route or a stop: the ids of the stops. */
   saved: Events<string[]>;
@@ -49,18 +46,22 @@ export async function loadServerDay(
 ): Promise<ServerDay> {
   const routes = await loadRowTable<Route>(reader, 'routes');
   const stops = await loadRowTable<Stop>(reader, 'stops');
-  const loaded = await loadSetting(reader, 'dayLoaded', false);
+  const answers = await loadSetting<Answers>(reader, 'dayAnswers', {});
   const changes = await loadSetting<StopChange[]>(reader, 'stopChanges', []);
   const saved = createEmitter<string[]>();
 
   async function merge<Row extends Route | Stop>(
     tx: Transaction,
     table: RowTable<Row>,
-    {rows, heldBefore = table.get()}: Listing<Row>,
+    {rows, malformedIds = [], heldBefore = table.get()}: Listing<Row>,
     join: (known: Row, received: Row) => Row,
   ): Promise<{after: Rows<Row>; changedIds: string[]}> {
     const held = table.get();
-    const after = new Map([...held].filter(([id]) => !heldBefore.has(id)));
+    const after = new Map(
+      [...held].filter(
+        ([id]) => !heldBefore.has(id) || malformedIds.includes(id),
+      ),
+    );
     for (const row of rows) {
       const known = held.get(row.id);
       if (
@@ -110,7 +111,7 @@ export async function loadServerDay(
   return {
     routes: routes.get,
     stops: stops.get,
-    loaded,
+    answers,
     changes,
     saved,
     record: async (tx, rows) =>

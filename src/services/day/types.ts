@@ -8,6 +8,8 @@ import type {Transaction} from '../database/database';
 export interface Day {
   /** False until the server has answered once for this database. */
   loaded: boolean;
+  /** The server holds a route or stop that the app cannot read, so it is missing or out of date here. */
+  incomplete: boolean;
   /** The date on the phone. */
   today: string;
   /** By date, then name. `stopIds` is in sequence order, and `status` follows the stops. */

@@ -5,6 +5,7 @@ import {
   threadSchema,
 } from '../../domain/message';
 import {paths} from '../../domain/paths';
+import {parseEach} from '../../lib/parseEach';
 import type {Transaction} from '../database/database';
 import type {Core} from '../workspace/types';
 import {PAGE_SIZE, type Mailbox} from './mailbox';
@@ -15,7 +16,6 @@ import {
   type Position,
   type StoredMessage,
 } from './messageRows';
-import {parseEach} from './parseEach';
 import {
   raiseReadMarker,
   saveBacklog,

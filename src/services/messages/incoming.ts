@@ -3,6 +3,7 @@ import {
   messageSchema,
   threadSchema,
 } from '../../domain/message';
+import {parseEach} from '../../lib/parseEach';
 import type {Signal} from '../../lib/signal';
 import type {Transaction} from '../database/database';
 import type {Core} from '../workspace/types';
@@ -10,7 +11,6 @@ import {openChangeFeed} from './changeFeed';
 import {createHistory} from './history';
 import type {Mailbox} from './mailbox';
 import {saveMessages, toStoredMessage} from './messageRows';
-import {parseEach} from './parseEach';
 import {noteActivity, retainThreads} from './retention';
 import type {Roster} from './roster';
 import {saveThreads} from './threadRows';

@@ -1,5 +1,4 @@
 import {paths} from '../../domain/paths';
-import {driverSchema, type Driver} from '../../domain/people';
 import {SECOND} from '../../domain/time';
 import {coalesce} from '../../lib/coalesce';
 import {withDeadline} from '../../lib/deadline';
@@ -12,7 +11,7 @@ import {
 } from '../../lib/signal';
 import {errorCode, isDenied} from '../firebase/errors';
 import type {Ports} from '../ports';
-import type {Documents} from '../ports/backend';
+import type {Documents, ServerDocument} from '../ports/backend';
 import type {SessionEnd} from '../session/types';
 import {createRequests} from './requests';
 
@@ -26,7 +25,7 @@ export interface Connection {
   online: Signal<boolean>;
   answers: Events<void>;
   /** The driver's document, each time that a check finds it active. */
-  drivers: Events<Driver>;
+  drivers: Events<ServerDocument>;
   ended: Events<SessionEnd>;
   /** Asks the server afresh, and resolves `online`. Never rejects. */
   check(): Promise<boolean>;
@@ -50,7 +49,7 @@ export function createConnection(
     clock,
     online.get,
   );
-  const drivers = createEmitter<Driver>();
+  const drivers = createEmitter<ServerDocument>();
   const ended = createEmitter<SessionEnd>();
   let stopFollowing: Unsubscribe | null = null;
   let cancelReprobe: Unsubscribe | undefined;
@@ -59,15 +58,13 @@ export function createConnection(
 
   const hasNetwork = (): boolean => stopFollowing !== null && connected.get();
 
-  async function readDriver(): Promise<Driver | SessionEnd> {
-    const driver = driverSchema
-      .nullable()
-      .parse(await requests.probe(paths.driver(driverId)));
-    return driver?.active ? driver : 'disabled';
+  async function readDriver(): Promise<ServerDocument | SessionEnd> {
+    const driver = await requests.probe(paths.driver(driverId));
+    return driver?.active === true ? driver : 'disabled';
   }
 
   /** Rejects when the server gave no answer: a failed network never ends a session. */
-  async function askServer(): Promise<Driver | SessionEnd> {
+  async function askServer(): Promise<ServerDocument | SessionEnd> {
     try {
       return await readDriver();
     } catch (error) {

@@ -1,5 +1,5 @@
 import {paths} from '../../domain/paths';
-import {organizationSchema} from '../../domain/people';
+import {driverSchema, organizationSchema} from '../../domain/people';
 import type {Database} from '../database/database';
 import {loadSetting, type Setting} from '../database/setting';
 import type {SyncEngine} from '../sync/engine';
@@ -36,10 +36,13 @@ export function followProfile(
     });
   }
 
-  // If the disk is full, the next check tries again.
-  connection.drivers.subscribe(driver =>
-    update({driver}).catch(() => undefined),
-  );
+  connection.drivers.subscribe(document => {
+    const {data: driver} = driverSchema.safeParse(document);
+    if (driver) {
+      // If the disk is full, the next check tries again.
+      update({driver}).catch(() => undefined);
+    }
+  });
   onCatchUp(async () =>
     update({
       organization: organizationSchema.parse(
