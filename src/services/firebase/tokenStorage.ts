@@ -14,6 +14,11 @@ function holdsUser(key: string): boolean {
   return key.startsWith('firebase:authUser:');
 }
 
+/** Does not wait for Auth, which may be stuck on the network or on tokens that it cannot read. */
+export function eraseTokens(secrets: Secrets): Promise<void> {
+  return secrets.remove(TOKENS);
+}
+
 /** Where Firebase Auth keeps the signed-in user: one item in the keychain. */
 export function createTokenStorage(
   secrets: Secrets,
@@ -32,7 +37,7 @@ export function createTokenStorage(
     },
     async removeItem(key) {
       if (holdsUser(key)) {
-        await secrets.remove(TOKENS);
+        await eraseTokens(secrets);
       }
     },
   };

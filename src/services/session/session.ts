@@ -1,15 +1,17 @@
 import {Mutex} from 'async-mutex';
 import {createSignal} from '../../lib/signal';
+import {errorCode} from '../firebase/errors';
+import {eraseTokens} from '../firebase/tokenStorage';
 import type {Ports} from '../ports';
 import type {Profile} from '../workspace/types';
 import {openWorkspace, type OpenWorkspace} from '../workspace/workspace';
 import {purgeRefused, wipeIdleOthers} from './lockedDatabases';
 import {createSignInCalls} from './signInCalls';
 import type {Session, SessionEnd, SessionState} from './types';
-import {createVault} from './vault';
+import {createVault, KEY_LOST} from './vault';
 
 export function createSession(ports: Ports): Session {
-  const {backend, files, location} = ports;
+  const {backend, files, location, secrets} = ports;
   const vault = createVault(ports);
   const calls = createSignInCalls(ports);
   const state = createSignal<SessionState>({phase: 'starting'});
@@ -58,20 +60,22 @@ export function createSession(ports: Ports): Session {
     ]);
   }
 
-  /** The tokens go last, because Auth makes even a sign-out wait for its first call to the network. */
-  async function wipe(driverId: string): Promise<void> {
-    await vault.wipe(driverId);
-    await files.sweep();
+  /** A file that will not go now is swept at the next launch. */
+  const sweep = (): Promise<void> => files.sweep().catch(() => undefined);
+
+  /** Auth is told last, because it makes even a sign-out wait for its first call to the network. */
+  async function wipe(driverId?: string): Promise<void> {
+    if (driverId !== undefined) {
+      await vault.wipe(driverId);
+    }
+    await Promise.all([sweep(), eraseTokens(secrets)]);
     state.set({phase: 'signedOut', ended: null});
     await backend.auth.signOut();
     await vault.writeRecord(null);
   }
 
   async function launch(): Promise<void> {
-    const [record] = await Promise.all([
-      vault.readRecord(),
-      files.sweep().catch(() => undefined),
-    ]);
+    const [record] = await Promise.all([vault.readRecord(), sweep()]);
     // On iOS the keychain outlives an uninstall, and the database does not.
     const hasDatabase =
       record !== null && (await vault.drivers()).includes(record.driverId);
@@ -97,22 +101,38 @@ export function createSession(ports: Ports): Session {
     if (!discard && (current?.hasUnsentWork() ?? true)) {
       return false;
     }
+    // With an unreadable record there is no telling whose database to erase, so all of them stay.
     const driverId =
       current?.workspace.identity.driverId ??
-      (await vault.readRecord())?.driverId;
+      (await vault.readRecord().catch(() => null))?.driverId;
     if (driverId !== undefined) {
       await vault.writeRecord({driverId, standing: 'leaving'});
-      state.set({phase: 'starting'});
-      await current?.takeLeave();
-      await leave()
-        .then(() => wipe(driverId))
-        .catch(becomeUnavailable);
     }
+    state.set({phase: 'starting'});
+    await current?.takeLeave();
+    await leave()
+      .then(() => wipe(driverId))
+      .catch(becomeUnavailable);
     return true;
   }
 
   function becomeUnavailable(): void {
     state.set({phase: 'unavailable'});
+  }
+
+  /** A lost key would refuse every sign-in, so it leads to where the driver can retry or start over. */
+  async function admit(granted: Profile): Promise<void> {
+    const driverId = granted.driver.id;
+    await wipeIdleOthers(ports, vault, driverId);
+    try {
+      await enter(driverId, granted);
+    } catch (error) {
+      if (errorCode(error) !== KEY_LOST) {
+        throw error;
+      }
+      await vault.writeRecord({driverId, standing: 'active'});
+      becomeUnavailable();
+    }
   }
 
   return {
@@ -142,8 +162,7 @@ export function createSession(ports: Ports): Session {
           return answer;
         }
         try {
-          await wipeIdleOthers(ports, vault, answer.driver.id);
-          await enter(answer.driver.id, answer);
+          await admit(answer);
           return null;
         } catch {
           await Promise.allSettled([leave(), backend.auth.signOut()]);

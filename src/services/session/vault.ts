@@ -1,6 +1,7 @@
 import {customAlphabet} from 'nanoid';
 import {z} from 'zod';
 import {id} from '../../domain/fields';
+import {CodedError} from '../../lib/codedError';
 import type {Database} from '../database/database';
 import {openDatabase} from '../database/migrations';
 import type {Ports} from '../ports';
@@ -12,6 +13,9 @@ const recordSchema = z.object({
   standing: z.enum(['active', 'expired', 'disabled', 'leaving']),
 });
 export type SessionRecord = z.infer<typeof recordSchema>;
+
+/** The error code for a database whose key is missing or unreadable. */
+export const KEY_LOST = 'key-lost';
 
 const RECORD = 'session';
 const DATABASE_PREFIX = 'driver-';
@@ -36,12 +40,14 @@ export function createVault({sql, secrets, clock}: Ports): Vault {
       .map(name => name.slice(DATABASE_PREFIX.length));
 
   async function keyFor(driverId: string): Promise<string> {
-    const key = await readSecret(secrets, clock, keyName(driverId));
-    if (key !== null) {
+    const key = await readSecret(secrets, clock, keyName(driverId)).catch(
+      () => undefined,
+    );
+    if (key) {
       return key;
     }
-    if ((await drivers()).includes(driverId)) {
-      throw new Error('The database’s key is missing');
+    if (key === undefined || (await drivers()).includes(driverId)) {
+      throw new CodedError(KEY_LOST, 'The database’s key cannot be read');
     }
     const fresh = randomKey();
     await secrets.set(keyName(driverId), fresh);

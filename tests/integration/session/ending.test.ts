@@ -3,7 +3,7 @@ import {eventually, type Phone} from '../../support/phone';
 import {never} from '../../support/phone/link';
 import {startWorkday} from '../../support/workday';
 
-const endsAs = (phone: Phone, ended: string) =>
+const endsAs = (phone: Phone, ended: string | null) =>
   eventually(() =>
     expect(phone.session.state.get()).toEqual({phase: 'signedOut', ended}),
   );
@@ -125,6 +125,23 @@ test('sign-out keeps unsent work unless it is discarded, and then leaves nothing
     [...phone.keychain],
     phone.device.ports.files.list(),
   ]).toEqual([[], [], []]);
+});
+
+test('neither a file that will not go nor a stalled Auth keeps a driver signed in', async () => {
+  const {phone} = await startWorkday(
+    {},
+    {
+      customize: ({files, backend}) => ({
+        files: {...files, sweep: () => Promise.reject(new Error('Busy'))},
+        backend: {...backend, auth: {...backend.auth, signOut: never}},
+      }),
+    },
+  );
+
+  phone.session.signOut({discard: false});
+
+  await endsAs(phone, null);
+  expect([...phone.keychain.keys()]).toEqual(['session']);
 });
 
 test('a sign-out that is interrupted finishes at the next launch', async () => {

@@ -58,6 +58,33 @@ test('a database whose key is lost is kept until the driver chooses to discard i
   expect((await phone.signIn(driver)).day.state.get().routes).toHaveLength(1);
 });
 
+test('after the whole keychain is lost, signing in leads to the choice to start over', async () => {
+  const {driver, phone} = await startWorkday();
+  phone.keychain.clear();
+  await phone.restart();
+
+  await phone.enterCode(driver);
+  expect(phone.session.state.get().phase).toBe('unavailable');
+  expect(await readdir(phone.folder)).not.toEqual([]);
+
+  await phone.session.signOut({discard: true});
+  expect((await phone.signIn(driver)).day.state.get().routes).toHaveLength(1);
+});
+
+test('starting over with an unreadable session returns to sign-in, and erases nobody’s work', async () => {
+  const {driver, phone} = await startWorkday();
+  await phone.workspace.typedText.save('note', 'Ring twi');
+  phone.keychain.set('session', 'garbled');
+  await phone.restart();
+  expect(phone.session.state.get().phase).toBe('unavailable');
+
+  await phone.session.signOut({discard: true});
+
+  expect(phone.session.state.get().phase).toBe('signedOut');
+  const {typedText} = await phone.signIn(driver);
+  expect(await typedText.load('note')).toBe('Ring twi');
+});
+
 test('a keychain left by an uninstalled app signs nobody in', async () => {
   const {phone} = await startWorkday();
   phone.kill();
