@@ -34,6 +34,8 @@ test('acceptance 11: a message sent offline reads queued, then sent once online'
   await field.fill('Half a thought');
   await edit('On my way');
   await field.fill('On my way to stop 2');
+  await expect(button(/^Edit message: One cannula/)).toBeDisabled();
+  await phone.checkScreen('thread-editing');
   await button('Save changes').click();
   await expect(bubble('On my way to stop 2')).toContainText('edited · queued');
   await phone.checkScreen('thread-queued');

@@ -19,6 +19,8 @@ import {Bubble} from './Bubble';
 const NAMED_CHARACTERS = 40;
 
 export interface MessageActions {
+  /** An edit is under way, and starting another would discard its text. */
+  editing: boolean;
   onEdit(message: MessageView): void;
   /** Left out when the organization has no translation. */
   onTranslate?(message: MessageView): void;
@@ -66,6 +68,7 @@ export const MessageRow = memo(
   ({
     day,
     firstUnread,
+    editing,
     onEdit,
     onTranslate,
     ...message
@@ -91,6 +94,7 @@ export const MessageRow = memo(
                 own ? 'messages.edit' : 'messages.translation.received',
                 {text},
               )}
+              disabled={own && editing}
               onPress={() => onPress(message)}
               style={styles.action}>
               <Icon name={own ? 'create-outline' : 'language'} color="border" />

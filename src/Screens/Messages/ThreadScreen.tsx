@@ -115,6 +115,7 @@ function Thread({id, title, date, unread}: ThreadView): ReactElement {
             listRef={list}
             conversation={conversation}
             unread={unread}
+            editing={Boolean(composition?.messageId)}
             onEdit={edit}
             onTranslate={features.translation ? setTranslating : undefined}
           />
