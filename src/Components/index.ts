@@ -8,6 +8,7 @@ export {Cover, PrivacyCover} from './Cover';
 export {DateTile} from './DateTile';
 export {Dialog} from './Dialog';
 export {Disc, IconDisc} from './Disc';
+export {DiscardButton} from './DiscardButton';
 export {EmptyState} from './EmptyState';
 export {FieldError} from './FieldError';
 export {Icon, type IconName} from './Icon';
