@@ -29,7 +29,9 @@ export function runFirebaseCli(
       stdio: ['pipe', 'pipe', 'ignore'],
       env: {
         // Java's defaults suit a large server: they spend cores on compiling and collecting.
-        JAVA_TOOL_OPTIONS: '-Xmx1536m -XX:+UseSerialGC -XX:TieredStopAtLevel=1',
+        // The emulator leaks pooled network buffers, which a long run would exhaust.
+        JAVA_TOOL_OPTIONS:
+          '-Xmx1536m -XX:+UseSerialGC -XX:TieredStopAtLevel=1 -Dio.netty.allocator.type=unpooled',
         // Each parallel call costs a process. Further calls wait their turn.
         FUNCTIONS_EMULATOR_PARALLEL: '4',
         FUNCTIONS_DISCOVERY_TIMEOUT: '120',
