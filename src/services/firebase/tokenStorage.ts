@@ -2,9 +2,7 @@ import type {ReactNativeAsyncStorage} from 'firebase/auth';
 import type {Clock} from '../ports/device';
 import type {Secrets} from '../ports/storage';
 import {readSecret} from '../session/readSecret';
-
-/** One fixed name, so that a changed API key cannot strand an older token. */
-const TOKENS = 'auth-tokens';
+import {RECORD, TOKENS} from '../session/secretNames';
 
 /**
  * Auth also writes a probe, and would settle for memory if that one write
@@ -24,9 +22,14 @@ export function createTokenStorage(
   secrets: Secrets,
   clock: Clock,
 ): ReactNativeAsyncStorage {
-  // Auth takes a failed read for "signed out", so this one never gives up.
+  // Auth takes a failed read for "signed out", so give up only once the rest of the keychain answers.
+  // The tokens alone are then damaged, and signing in again is what frees the queue.
+  const lastTry = (): Promise<string | null> =>
+    secrets.get(TOKENS).catch(() => null);
   const read = (): Promise<string | null> =>
-    readSecret(secrets, clock, TOKENS).catch(read);
+    readSecret(secrets, clock, TOKENS).catch(() =>
+      secrets.get(RECORD).then(lastTry, read),
+    );
 
   return {
     getItem: async key => (holdsUser(key) ? read() : null),

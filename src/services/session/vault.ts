@@ -6,6 +6,7 @@ import type {Database} from '../database/database';
 import {openDatabase} from '../database/migrations';
 import type {Ports} from '../ports';
 import {readSecret} from './readSecret';
+import {keyName, RECORD} from './secretNames';
 
 const recordSchema = z.object({
   driverId: id,
@@ -17,9 +18,7 @@ export type SessionRecord = z.infer<typeof recordSchema>;
 /** The error code for a database whose key is missing or unreadable. */
 export const KEY_LOST = 'key-lost';
 
-const RECORD = 'session';
 const DATABASE_PREFIX = 'driver-';
-const keyName = (driverId: string): string => `database-key.${driverId}`;
 const randomKey = customAlphabet('0123456789abcdef', 64);
 
 /** What the phone keeps between launches: who was signed in, and each driver's database and key. */
