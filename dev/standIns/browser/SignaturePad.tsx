@@ -39,6 +39,13 @@ function toPng(strokes: Strokes, {width, height}: DOMRect): string {
   return canvas.toDataURL().replace('data:image/png;base64,', '');
 }
 
+/** Chromium takes a quick stroke for a fling, even where nothing scrolls, and spends the next tap on stopping it. */
+function preventFling(pad: SVGSVGElement | null): void {
+  pad?.addEventListener('touchstart', event => event.preventDefault(), {
+    passive: false,
+  });
+}
+
 export function SignaturePad({
   accessibilityLabel,
   onStrokeStart,
@@ -76,6 +83,7 @@ export function SignaturePad({
 
   return (
     <svg
+      ref={preventFling}
       className="stand-in pad"
       role="img"
       aria-label={accessibilityLabel}
