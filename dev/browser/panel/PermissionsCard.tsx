@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {useSignal} from '../../../src/hooks/useSignal';
 import type {Device} from '../../standIns/device';
+import type {SettingsChange} from '../../standIns/deviceSettings';
 import {Card, Choice} from './parts';
 
 const PERMISSIONS = [
@@ -16,6 +17,13 @@ const SWITCHES = [
 
 export function PermissionsCard({device}: {device: Device}): ReactElement {
   const {granted, answers, ...settings} = useSignal(device.settings);
+
+  /** On a phone this means leaving the app, which looks at its permissions when it comes back. */
+  function changeInSettings(change: SettingsChange): void {
+    device.change({...change, visibility: 'background'});
+    device.change({visibility: settings.visibility});
+  }
+
   return (
     <Card title="Permissions">
       <p className="muted">
@@ -28,7 +36,7 @@ export function PermissionsCard({device}: {device: Device}): ReactElement {
           options={{Granted: 'granted', Allow: true, Deny: false}}
           value={granted[name] ? 'granted' : answers[name]}
           onChange={choice =>
-            device.change({
+            changeInSettings({
               granted: {[name]: choice === 'granted'},
               answers: {[name]: choice !== false},
             })
@@ -41,7 +49,7 @@ export function PermissionsCard({device}: {device: Device}): ReactElement {
           label={label}
           options={{On: true, Off: false}}
           value={settings[name]}
-          onChange={on => device.change({[name]: on})}
+          onChange={on => changeInSettings({[name]: on})}
         />
       ))}
     </Card>
