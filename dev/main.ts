@@ -1,5 +1,3 @@
-import {createServer} from 'node:http';
-import path from 'node:path';
 import {syncAccess} from '../functions/operations';
 import {SECOND} from '../src/domain/time';
 import {officeEndpoints} from './office/endpoints';
@@ -7,33 +5,12 @@ import {emulatedServer} from './office/server';
 import {LOGINS} from './seed/logins';
 import {seed} from './seed/seed';
 import {addresses, webPorts} from './stack/addresses';
-import {listen, serve, type Endpoints} from './stack/http';
-import {ROOT, runCommand, type Defer} from './stack/lifetime';
+import {runCommand} from './stack/lifetime';
 import {requireFreePorts} from './stack/prerequisites';
 import {startStack} from './stack/stack';
+import {serveWeb} from './web';
 
 const ACCESS_SYNC_EVERY = 15 * SECOND;
-
-/** Vite runs as middleware, since on a server of its own it would exit on a signal before the emulators stop. */
-async function serveWeb(defer: Defer, endpoints: Endpoints): Promise<void> {
-  const server = createServer();
-  const vite = await (
-    await import('vite')
-  ).createServer({
-    configFile: path.join(ROOT, 'dev/browser/vite.config.mts'),
-    server: {middlewareMode: true, hmr: {server}},
-    plugins: [
-      {
-        name: 'dev-endpoints',
-        configureServer({middlewares}) {
-          middlewares.use('/dev', serve(endpoints));
-        },
-      },
-    ],
-  });
-  defer(() => vite.close());
-  defer(await listen(server.on('request', vite.middlewares), webPorts.dev));
-}
 
 function welcome(logFile: string): string {
   const logins = Object.values(LOGINS).map(
@@ -51,7 +28,7 @@ Sign in as one of these. The code appears in the dev panel.
 
 ${logins.join('\n')}
 
-Ctrl-C stops everything, and discards the server's data.`;
+Ctrl-C stops everything. The next run starts with new data, signed out.`;
 }
 
 runCommand(async defer => {

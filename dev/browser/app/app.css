@@ -18,7 +18,7 @@ body,
   scrollbar-width: none;
 }
 
-.other-tab {
+.waiting {
   margin: auto;
   max-width: 300px;
   font: 18px/1.4 Outfit-Regular;

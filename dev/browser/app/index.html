@@ -14,7 +14,7 @@
     <link rel="stylesheet" href="./app.css" />
   </head>
   <body>
-    <div id="root"></div>
+    <div id="root"><p class="waiting">Starting Porchlight…</p></div>
     <script type="module" src="./main.tsx"></script>
   </body>
 </html>

@@ -10,7 +10,7 @@ async function takeTurn(): Promise<void> {
   const {held} = await navigator.locks.query();
   if (held?.some(({name}) => name === LOCK)) {
     root.render(
-      <p role="alert" className="other-tab">
+      <p role="alert" className="waiting">
         Porchlight is open in another tab. Close that one, and it will start
         here.
       </p>,
@@ -27,7 +27,7 @@ async function launch(): Promise<void> {
     takeTurn(),
     ...[...document.fonts].map(font => font.load()),
   ]);
-  const {dependencies, controls} = createBrowserPhone();
+  const {dependencies, controls} = await createBrowserPhone();
   window.porchlight = controls;
   root.render(<App dependencies={dependencies} />);
   window.parent.dispatchEvent(

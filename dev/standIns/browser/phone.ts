@@ -8,6 +8,7 @@ import {keychainPersistence} from '../tokenPersistence';
 import {BarcodeCamera} from './BarcodeCamera';
 import {withExpiry} from './expiry';
 import {scaleText} from './largeText';
+import {eraseLastRun} from './lastRun';
 import {localStore} from './localStore';
 import {createNetwork} from './network';
 import {createPhotoSource} from './photoSource';
@@ -52,10 +53,12 @@ function restoreDevice(): Device {
   return device;
 }
 
-export function createBrowserPhone(): {
+export async function createBrowserPhone(): Promise<{
   dependencies: Dependencies;
   controls: PhoneControls;
-} {
+}> {
+  const sql = createBrowserSqlDriver();
+  await eraseLastRun(sql);
   const device = restoreDevice();
   const network = createNetwork(device.settings, window.fetch.bind(window));
   const session = withExpiry(network.fetch);
@@ -64,7 +67,6 @@ export function createBrowserPhone(): {
   showHandOffs(device);
   toggleOnSpace();
   scaleText(Number(new URLSearchParams(location.search).get('text') ?? 1));
-  const sql = createBrowserSqlDriver();
 
   return {
     controls: {device, sql, expireSession: session.expire},
