@@ -2,6 +2,7 @@ import {createSelector} from '@reduxjs/toolkit';
 import type {Route} from '../domain/route';
 import type {Stop} from '../domain/stop';
 import {tally} from '../domain/tally';
+import {isDue} from '../services/day/due';
 import type {StopChange} from '../services/day/types';
 import type {AppState} from './store';
 
@@ -35,11 +36,12 @@ export const selectRouteTally = createSelector([selectRouteStops], tally);
 /** Today's work: started routes first, whatever their date, then the others that are due. */
 export const selectDueStops = createSelector(
   [(state: AppState) => state.day],
-  ({routes, stopsByRoute, today}) => {
+  day => {
+    const {routes, stopsByRoute} = day;
     const due = [
       ...routes.filter(route => route.status === 'in_progress'),
       ...routes.filter(
-        route => route.status !== 'in_progress' && route.date <= today,
+        route => route.status !== 'in_progress' && isDue(route, day),
       ),
     ];
     // On every tap, and `flatMap` is many times slower.

@@ -1,7 +1,7 @@
 import {DateTime} from 'luxon';
 import {LIMITS} from '../../src/domain/limits';
 import {paths} from '../../src/domain/paths';
-import {HOUR} from '../../src/domain/time';
+import {DAY, HOUR} from '../../src/domain/time';
 import {expect, test} from '../support/browser';
 import {button, shown, stopRows} from '../support/browser/screens';
 import {stopInput} from '../support/office';
@@ -65,7 +65,11 @@ test.describe('in Los Angeles', () => {
       ],
     });
     const tomorrow = evening.plus({days: 1});
-    await office.addRoute(driver, {name: 'Valley', date: tomorrow.toISODate()});
+    await office.addRoute(driver, {
+      name: 'Valley',
+      date: tomorrow.toISODate(),
+      stops: [{windowStart: at(9) + DAY, windowEnd: at(10) + DAY}],
+    });
     await page.clock.install({time: at(18)});
 
     await phone.signIn(driver);
@@ -74,13 +78,21 @@ test.describe('in Los Angeles', () => {
     await expect(shown(page, evening.toFormat('EEE, MMM d'))).toBeVisible();
     await expect(shown(page, 'To go').locator('..')).toHaveText('2To go');
     await expect(shown(page, '4:00–5:00 PM · Delivery')).toBeVisible();
-    await expect(button(page, /stops/)).toHaveText([
+    await expect(button(page, /\d stop/)).toHaveText([
       RegExp(`^${evening.toFormat('dMMM')}Evening run`),
       RegExp(`^${tomorrow.toFormat('dMMM')}Valley`),
     ]);
     await phone.checkScreen('today');
     await button(page, /Evening run/).click();
     await expect(stopRows(page)).toHaveText([/Overdue$/, /Pending$/]);
+
+    // An office in UTC would date this one tomorrow.
+    await office.addRoute(driver, {
+      date: tomorrow.toISODate(),
+      stops: [{windowStart: at(21), windowEnd: at(22)}],
+    });
+    await button(page, 'Back').click();
+    await expect(shown(page, 'To go').locator('..')).toHaveText('3To go');
   });
 });
 

@@ -9,6 +9,12 @@ function dayWith(...routes) {
       date,
       stopIds: [`stop${index}`],
     })),
+    stopsByRoute: Object.fromEntries(
+      routes.map(({date = '2027-01-07', begins = `${date}T09:00`}, index) => [
+        `route${index}`,
+        [{windowStart: Date.parse(begins)}],
+      ]),
+    ),
     stops: Object.fromEntries(
       routes.map(({stop = 'pending'}, index) => [
         `stop${index}`,
@@ -48,6 +54,11 @@ test.each([
     true,
   ],
   ['a route of tomorrow', {status: 'assigned', date: '2027-01-08'}, false],
+  [
+    'a route of the office’s tomorrow that begins this evening',
+    {status: 'assigned', date: '2027-01-08', begins: '2027-01-07T23:00'},
+    true,
+  ],
   ['a cancelled route', {status: 'cancelled'}, false],
 ])('whether work is left, with %s', (_name, route, left) => {
   expect(hasWorkLeft(dayWith({status: 'completed'}, route))).toBe(left);

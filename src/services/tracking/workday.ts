@@ -1,4 +1,5 @@
 import {isOpen} from '../../domain/route';
+import {isDue} from '../day/due';
 import type {Day} from '../day/types';
 
 /** The route with the stop in hand, or else the latest one that was started. */
@@ -15,6 +16,6 @@ export function routeInHand({routes, stops}: Day): string | null {
 }
 
 /** Whether a route of today, or one left from an earlier day, still has stops to visit. */
-export function hasWorkLeft({routes, today}: Day): boolean {
-  return routes.some(route => route.date <= today && isOpen(route.status));
+export function hasWorkLeft(day: Day): boolean {
+  return day.routes.some(route => isDue(route, day) && isOpen(route.status));
 }
