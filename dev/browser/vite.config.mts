@@ -13,8 +13,11 @@ const moduleTypes = {'.js': 'jsx'} as const;
 
 function worklets(): ReturnType<typeof babel> {
   return babel({
-    include:
+    // Babel is slow, so it reads only the files that hold worklets.
+    include: [
       /node_modules\/(@gorhom\/bottom-sheet|react-native-(reanimated|worklets|gesture-handler))\/.*\.[jt]sx?$/,
+      /src\/Screens\/Route\/useSheetPosition\.ts$/,
+    ],
     exclude: [],
     plugins: ['react-native-worklets/plugin'],
     sourceMap: false,

@@ -9,6 +9,7 @@ import {RADIUS} from '../../constant/tokens';
 import {themedStyles, useRoom} from '../../hooks';
 import {Grip, RaisedContext} from './Grip';
 import {StopMap, type StopMapProps} from './StopMap';
+import {useSheetPosition} from './useSheetPosition';
 import type {StopList} from './useStopList';
 
 const LOWERED_PERCENT = 60;
@@ -26,7 +27,7 @@ export function MapWithSheet({
   const [height, setHeight] = useState(0);
   // In large type, a lowered sheet would not hold one stop.
   const startsRaised = useRoom().narrow;
-  const [raised, setRaised] = useState(startsRaised);
+  const {index, raised} = useSheetPosition(startsRaised);
   const lowered = (height * LOWERED_PERCENT) / 100;
   // A lowered sheet hangs below the screen, and a screen reader scrolls it without raising it.
   const overhang = {height: raised ? 0 : height - lowered};
@@ -45,7 +46,7 @@ export function MapWithSheet({
           accessibilityLabel={null}
           backgroundComponent={Backing}
           handleComponent={Grip}
-          onChange={index => setRaised(index > 0)}>
+          animatedIndex={index}>
           <BottomSheetFlatList
             {...list}
             ListFooterComponent={<View style={overhang} />}
