@@ -11,6 +11,8 @@ function stock(name: string, hcpcs: string, quantity: number): Item {
   return {name, hcpcs, quantity};
 }
 
+export const DEPOT = {lat: 43.1275, lng: -89.3585};
+
 /** Invented people at invented addresses, in the order of a loop around one town. */
 export const VISITS: Visit[] = [
   {
@@ -150,5 +152,24 @@ export const VISITS: Visit[] = [
     lng: -89.3941,
     taskType: 'delivery',
     items: [stock('Quad cane', 'E0105', 1)],
+  },
+  // The seed stops short of these, so the first stops added in the panel are new faces.
+  {
+    recipientName: 'Nadia Petrov',
+    contactPhone: '(608) 555-0191',
+    address: '64 Maplewood Ter, Madison, WI 53704',
+    lat: 43.1221,
+    lng: -89.3684,
+    taskType: 'delivery',
+    items: [unit('Nebulizer with compressor', 'E0570', 'NB-30417')],
+  },
+  {
+    recipientName: 'Curtis Yamada',
+    contactPhone: '(608) 555-0168',
+    address: '1820 Northgate Way, Madison, WI 53704',
+    lat: 43.1236,
+    lng: -89.3372,
+    taskType: 'delivery',
+    items: [stock('Shower chair', 'E0240', 1)],
   },
 ];

@@ -84,7 +84,34 @@ async function actAsDispatch(page: Page) {
   await expect(inFrame(page).getByLabel('Work email')).toBeVisible();
 }
 
-// The first visit waits for Vite to prepare the libraries.
+async function withdrawPermission(page: Page) {
+  const app = inFrame(page);
+  await app.getByRole('tab', {name: 'Account'}).click();
+  await app.getByRole('switch').click();
+  await button(app, 'Agree').click();
+  await expect(card(page, 'On the server')).toContainText('Position');
+  await button(
+    page.getByRole('group', {name: 'Background location'}),
+    'Deny',
+  ).click();
+  await expect(app).toContainText('Only while the app is open');
+}
+
+async function comeFromAnEarlierRun(page: Page) {
+  await button(page, 'Offline').click();
+  await page.evaluate(() => localStorage.setItem('device:run', 'earlier'));
+  await page.goto('/app');
+  await expect(page.getByLabel('Work email')).toBeVisible();
+  await expect(page.getByRole('alert')).toHaveCount(0);
+  expect(
+    await page.evaluate(async () => ({
+      databases: await window.porchlight.sql.list(),
+      network: window.porchlight.device.settings.get().network,
+    })),
+  ).toEqual({databases: [], network: 'online'});
+}
+
+// Vite serves each module by itself, which is slow on a busy machine.
 test.use({
   baseURL: address,
   viewport: {width: 1440, height: 900},
@@ -120,7 +147,9 @@ test('npm run dev serves a seeded day and its panel, refuses a busy port, and st
     await page.goto('/');
     await signInFromMail(page);
     await deliverOffline(page);
+    await withdrawPermission(page);
     await actAsDispatch(page);
+    await comeFromAnEarlierRun(page);
   } finally {
     if (dev.exitCode === null) {
       process.kill(-Number(dev.pid), 'SIGINT');

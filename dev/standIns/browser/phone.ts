@@ -2,6 +2,7 @@ import type {Dependencies} from '../../../src/context/dependencies';
 import {systemClock} from '../../../src/lib/systemClock';
 import {createFirestoreMediaStore} from '../../../src/services/firebase/mediaStore';
 import type {SqlDriver} from '../../../src/services/ports/storage';
+import {DEPOT} from '../../seed/visits';
 import {createEmulatedBackend} from '../backend';
 import {createDevice, type Device} from '../device';
 import {keychainPersistence} from '../tokenPersistence';
@@ -35,7 +36,7 @@ declare global {
   }
 }
 
-/** Its settings and its keychain survive a reload, which stands for a restart of the app. */
+/** Its settings and its keychain survive a reload, which stands for a restart of the app. It starts parked. */
 function restoreDevice(): Device {
   const device = createDevice(systemClock, localStore('keychain'));
   const saved = localStore('device');
@@ -50,6 +51,7 @@ function restoreDevice(): Device {
   document.addEventListener('visibilitychange', () =>
     device.change({visibility: document.hidden ? 'background' : 'active'}),
   );
+  device.ports.location.drive([DEPOT]);
   return device;
 }
 

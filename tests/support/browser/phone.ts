@@ -24,6 +24,10 @@ export function createBrowserPhone(page: Page) {
   async function launch() {
     await page.goto('/app/');
     await page.waitForFunction(() => 'porchlight' in window);
+    // A test supplies its own fixes.
+    await page.evaluate(() =>
+      window.porchlight.device.ports.location.loseSignal(),
+    );
   }
 
   async function open() {
