@@ -37,7 +37,9 @@ export async function serveWeb(
       },
     ],
   });
+  const stopping = new AbortController();
   defer(() => vite.close());
+  defer(() => stopping.abort());
 
   // A page that opened before the libraries are bundled would stay blank until then.
   const {client} = vite.environments;
@@ -46,6 +48,8 @@ export async function serveWeb(
   await client.depsOptimizer?.scanProcessing;
   const libraries = client.depsOptimizer?.metadata.depInfoList ?? [];
   await Promise.all(libraries.map(({processing}) => processing));
+  // Ctrl-C ends those waits too.
+  stopping.signal.throwIfAborted();
 
   defer(await listen(server.on('request', vite.middlewares), webPorts.dev));
 }
