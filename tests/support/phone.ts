@@ -39,7 +39,9 @@ export interface PhoneOptions {
 
 const unclosed = new Set<() => Promise<void>>();
 // Outside Jest, as in a benchmark, the caller closes its phones.
-globalThis.afterAll?.(() => Promise.all([...unclosed].map(close => close())));
+(globalThis as {afterAll?(task: () => unknown): void}).afterAll?.(() =>
+  Promise.all([...unclosed].map(close => close())),
+);
 
 /** What `verifySignInCode` answers with. */
 async function grantFor(driver: Driver, server = emulatedServer()) {
