@@ -16,7 +16,7 @@ export {
   type NewOrganization,
 } from './accounts/organizations';
 export {operatorDesk, type Desk} from './core/desk';
-export {InvalidInput, Refusal, type Fault} from './core/refusal';
+export {InvalidInput, type Fault} from './core/refusal';
 export {createServer, parseDocument, type Server} from './core/server';
 export type {StopOutcome} from './dispatch/applyPlan';
 export type {RouteReport} from './dispatch/draftRoute';

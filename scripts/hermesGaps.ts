@@ -21,7 +21,7 @@ const MISSING = new Set(
   .getOrInsert .throwIfAborted .toSorted`.split(/\s+/),
 );
 
-export interface Gap {
+interface Gap {
   name: string;
   /** Both from zero, as a source map counts. */
   line: number;

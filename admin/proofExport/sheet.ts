@@ -12,7 +12,7 @@ export const INK = {
   rule: '#CBD5E1',
 };
 
-export interface Cell {
+interface Cell {
   text: string;
   /** Of the page's width. */
   share?: number;

@@ -31,7 +31,7 @@ export interface Named {
 }
 
 /** What the server holds now for one organization, read past the rules. Lists are oldest first. */
-export interface Holdings {
+interface Holdings {
   routes(): Promise<Route[]>;
   route(route: Named): Promise<Route>;
   stops(route: Named): Promise<Stop[]>;

@@ -9,7 +9,7 @@ import {startMailCatcher} from './mailCatcher';
 import {requireEmulatorTools, requireFreePorts} from './prerequisites';
 import {request} from './request';
 
-export interface Stack extends Emulators {
+interface Stack extends Emulators {
   mail: readonly CaughtMail[];
 }
 

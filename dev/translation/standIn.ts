@@ -24,7 +24,7 @@ const faultSchema = z.object({
   fault: z.enum(Object.keys(FAULTS) as TranslationFault[]),
 });
 
-export interface TranslationStandIn {
+interface TranslationStandIn {
   port: number;
   close(): Promise<void>;
 }

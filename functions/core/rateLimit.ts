@@ -11,7 +11,7 @@ export interface RateLimit {
   window: number;
 }
 
-export interface Usage {
+interface Usage {
   allowed: boolean;
   /** Until the window ends. */
   retryAfterSeconds: number;

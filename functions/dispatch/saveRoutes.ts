@@ -16,7 +16,7 @@ import {
 
 const ROUTES_AT_ONCE = 12;
 
-export type ImportProgress = (
+type ImportProgress = (
   phase: 'checking' | 'saving',
   done: number,
   total: number,

@@ -25,7 +25,7 @@ export const CALLER_LIMIT: RateLimit = {
   window: 15 * MINUTE,
 };
 
-export interface CodeSender extends CodeKeeper {
+interface CodeSender extends CodeKeeper {
   /** Resolves to whether the mail server accepted it. */
   sendMail(mail: Mail): Promise<boolean>;
 }

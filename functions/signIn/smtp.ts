@@ -4,7 +4,7 @@ import {z} from 'zod';
 import {SECOND} from '../../src/domain/time';
 import type {Mail} from './codeMail';
 
-export interface SmtpSettings {
+interface SmtpSettings {
   host: string;
   port: number;
   auth: {user: string; pass: string};

@@ -31,7 +31,6 @@ export {Skeleton} from './Skeleton';
 export {Spinner} from './Spinner';
 export {StatusChip} from './StatusChip';
 export {Switch} from './Switch';
-export {TapGuard} from './TapGuard';
 export {Text} from './Text';
 export {TextField} from './TextField';
 export {useToastFloor} from './toastFloor';

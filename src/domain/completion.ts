@@ -104,7 +104,7 @@ const hashedSchema = z.object({
   lat: latitude.nullable(),
   lng: longitude.nullable(),
 });
-export type CompletionContent = z.infer<typeof hashedSchema>;
+type CompletionContent = z.infer<typeof hashedSchema>;
 
 export const completionSchema = hashedSchema.extend({sha256: sha256Hex});
 export type Completion = z.infer<typeof completionSchema>;

@@ -1,6 +1,6 @@
 import {isClosed, type Stop, type StopStatus} from './stop';
 
-export interface Tally {
+interface Tally {
   total: number;
   completed: number;
   failed: number;

@@ -37,7 +37,7 @@ export type Check =
   | 'another driver’s data'
   | 'ping without consent';
 
-export type Work = 'proof' | 'stop step' | 'note' | 'message' | 'ping';
+type Work = 'proof' | 'stop step' | 'note' | 'message' | 'ping';
 
 /** Under Jest, equal values may come from different realms. */
 const plain = (value: unknown) => JSON.parse(JSON.stringify(value ?? null));

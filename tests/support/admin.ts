@@ -70,7 +70,7 @@ export function runAdmin(orgId: string, ...args: string[]) {
   );
 }
 
-export const pdfText = (pdf: Buffer) =>
+const pdfText = (pdf: Buffer) =>
   execFileSync('pdftotext', ['-raw', '-', '-'], {input: pdf})
     .toString()
     .replace(/\s+/g, ' ');

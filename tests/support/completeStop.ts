@@ -18,7 +18,7 @@ export const inkOf = (png: Uint8Array = mediaBytes()): Ink => ({
   ],
 });
 
-export interface ProofOptions {
+interface ProofOptions {
   /** One small photo by default, where the stop needs one. */
   photos?: Uint8Array[];
   /** The PNG. */

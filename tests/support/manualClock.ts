@@ -43,5 +43,3 @@ export function createManualClock(
     },
   };
 }
-
-export type ManualClock = ReturnType<typeof createManualClock>;

@@ -2,7 +2,7 @@ import type {PhotoSource} from '../../../src/services/ports/media';
 import type {MemoryFiles} from '../temporaryFiles';
 import {LIMITS} from '../../../src/domain/limits';
 
-export interface ScriptedPhotos extends PhotoSource {
+interface ScriptedPhotos extends PhotoSource {
   /** Sets what the next `pick` returns. With nothing set, the driver backs out. */
   offer(photos: Uint8Array[] | 'denied'): void;
 }

@@ -11,7 +11,7 @@ const GROUPS = [
   ['messages', ['message', 'message_edit']],
 ] as const satisfies [string, (ActionType | 'draft')[]][];
 
-export interface UnsentGroup {
+interface UnsentGroup {
   group: (typeof GROUPS)[number][0];
   count: number;
 }

@@ -3,7 +3,7 @@ import {useTypedText} from '../../hooks';
 import {DRAFT_KEYS} from '../../services/messages/draftKeys';
 import {BLANK, type Composition} from './composition';
 
-export interface CompositionStore {
+interface CompositionStore {
   /** `null` until it is read. */
   composition: Composition | null;
   keep(composition: Composition): void;

@@ -3,7 +3,7 @@ import type {TargetLanguage} from '../../domain/translation';
 import {useWorkspace} from '../../hooks';
 import type {TranslationProblem} from '../../services/messages/types';
 
-export interface Translator {
+interface Translator {
   busy: boolean;
   problem: TranslationProblem | null;
   /** Resolves `null` if it failed, was already running, or the text or language changed meanwhile. */

@@ -27,7 +27,7 @@ const SECTIONS = {
 export type ProblemCode = keyof typeof SECTIONS;
 export type FormSection = (typeof SECTIONS)[ProblemCode];
 
-export interface Problem {
+interface Problem {
   code: ProblemCode;
   section: FormSection;
   itemId: string | null;

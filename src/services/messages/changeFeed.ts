@@ -24,7 +24,7 @@ interface Source {
   ): Promise<void>;
 }
 
-export interface ChangeFeed {
+interface ChangeFeed {
   /** Whether every change from now on will be stored. */
   started(): boolean;
   catchUp(): Promise<void>;

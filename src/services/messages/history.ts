@@ -37,7 +37,7 @@ interface Page {
 }
 
 /** What was said before this phone was listening. Each call rejects if the server does not answer. */
-export interface History {
+interface History {
   /** Fetches the newest page of every thread that is new to the phone. */
   fetchNewThreads(): Promise<void>;
   fetchEarlier(threadId: string): Promise<void>;

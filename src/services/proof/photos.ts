@@ -10,7 +10,7 @@ import type {PhotoProblem, ProofService} from './types';
 
 const THUMBNAIL = {longEdge: 320, quality: 60};
 
-export interface PhotoIntake extends Pick<
+interface PhotoIntake extends Pick<
   ProofService,
   'addPhotos' | 'takeInterrupted'
 > {

@@ -14,7 +14,7 @@ import type {SignInProblem} from './types';
 /** Long enough for a cold function and a slow mail server. */
 const DEADLINE = 30 * SECOND;
 
-export interface SignInCalls {
+interface SignInCalls {
   requestCode(email: string): Promise<SignInProblem | null>;
   /** Trades the code for tokens. */
   redeemCode(email: string, code: string): Promise<SignInProblem | Profile>;

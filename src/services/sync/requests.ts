@@ -14,7 +14,7 @@ const MS_PER_BYTE = 1 / 3;
 const PATIENCE = 5 * SECOND;
 
 /** Firestore requests under deadlines, which the lite SDK does not have. */
-export interface Requests {
+interface Requests {
   documents: Documents;
   /** A read that goes out even while offline, and raises no doubt. */
   probe(path: string): Promise<ServerDocument | null>;

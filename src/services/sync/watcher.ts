@@ -5,7 +5,7 @@ import type {Core} from '../workspace/types';
 import {backoffAfter} from './backoff';
 import type {Connection} from './connection';
 
-export interface Watcher extends Pick<Core, 'watch'> {
+interface Watcher extends Pick<Core, 'watch'> {
   /** Attaches again each listener that has failed, or whose query has changed. */
   revive(): void;
 }

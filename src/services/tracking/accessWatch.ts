@@ -4,7 +4,7 @@ import type {Ports} from '../ports';
 import {isRevoked, readAccess, type Access} from './access';
 import type {ConsentKeeper} from './consent';
 
-export interface AccessWatch extends Signal<Access | null> {
+interface AccessWatch extends Signal<Access | null> {
   /** Reads the phone's settings again, and ends sharing if the location permission is gone. */
   check(): Promise<void>;
 }

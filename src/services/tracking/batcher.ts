@@ -10,7 +10,7 @@ import {isSampleDue, timeApart} from './sampling';
 const BATCH_INTERVAL = 30 * SECOND;
 
 /** Thins fixes to pings, and queues those when a batch is full or within 30 s. */
-export interface Batcher {
+interface Batcher {
   take(fix: Fix, routeId: string | null): void;
   /** Queues whatever waits, without waiting out the interval. */
   hurry(): Promise<void>;

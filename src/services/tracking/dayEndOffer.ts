@@ -3,7 +3,7 @@ import type {Day} from '../day/types';
 import {hasWorkLeft} from './workday';
 
 /** Whether to offer turning sharing off, because the day's work has just ended. */
-export interface DayEndOffer extends Signal<boolean> {
+interface DayEndOffer extends Signal<boolean> {
   withdraw(): void;
   close(): void;
 }

@@ -26,7 +26,7 @@ export interface FeedState {
 
 const IDLE: FeedState = {position: null, stalled: false, lastFixAt: null};
 
-export interface FixFeed {
+interface FixFeed {
   state: Signal<FeedState>;
   /** Only sound fixes, and only from the request that is running. */
   fixes: Events<Fix>;

@@ -1,5 +1,5 @@
 /** The condition of an `allow`, or what a function returns. */
-export interface Clause {
+interface Clause {
   functionName?: string;
   /** Offsets in the source. */
   start: number;

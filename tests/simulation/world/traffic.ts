@@ -4,7 +4,7 @@ import {PORTALS} from '../../support/phone/wire';
 import type {Fault, Report} from '../report';
 
 /** One HTTP request that has left a phone. */
-export interface Packet {
+interface Packet {
   /** Takes it to the server, and brings back the whole reply. */
   forward(): Promise<Response>;
   answer(reply: Response): void;

@@ -30,4 +30,4 @@ export const test = base.extend<{
   },
 });
 
-export {expect, type BrowserPhone};
+export {expect};
