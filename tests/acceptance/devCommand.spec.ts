@@ -4,16 +4,17 @@ import {createInterface} from 'node:readline';
 import type {Page} from '@playwright/test';
 import {HOST, stackPorts, webPorts} from '../../dev/stack/addresses';
 import {requireFreePorts} from '../../dev/stack/prerequisites';
-import {systemClock} from '../../src/lib/systemClock';
 import {expect, test} from '../support/browser';
 import {completeStop} from '../support/browser/completeStop';
 import {button} from '../support/browser/screens';
+import {TIME_ZONE} from '../support/morning';
 
 /** Its ports lie just above those of the stack that the other tests share. */
 const SHIFT = 2;
 const address = `http://${HOST}:${webPorts.dev + SHIFT}`;
 const env = {
   ...process.env,
+  TZ: TIME_ZONE,
   PORCHLIGHT_PORT_OFFSET: `${Number(process.env.PORCHLIGHT_PORT_OFFSET ?? 0) + SHIFT}`,
 };
 const RUN_DEV = ['run', '-s', 'dev'];
@@ -116,8 +117,6 @@ test.use({
   baseURL: address,
   viewport: {width: 1440, height: 900},
   actionTimeout: 120_000,
-  // The seed is in this computer's zone.
-  timezoneId: systemClock.timeZone(),
 });
 
 test('npm run dev serves a seeded day and its panel, refuses a busy port, and stops on Ctrl-C', async ({

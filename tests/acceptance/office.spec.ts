@@ -12,7 +12,7 @@ import {
   submit,
 } from '../support/browser/completeStop';
 import {button} from '../support/browser/screens';
-import {TIME_ZONE} from '../support/office';
+import {TIME_ZONE} from '../support/morning';
 
 test('an imported route, delivered short and offline, comes out as a PDF with every fact', async ({
   page,

@@ -11,7 +11,7 @@ import {
   submit,
 } from '../support/browser/completeStop';
 import {button} from '../support/browser/screens';
-import {TIME_ZONE} from '../support/office';
+import {TIME_ZONE} from '../support/morning';
 
 const OXYGEN = {
   name: 'Oxygen concentrator, 5 L',

@@ -1,10 +1,8 @@
 import {setImmediate as nextTurn} from 'node:timers/promises';
+import {TIME_ZONE} from './morning';
 
 /** A clock that stands still, and runs no timer, until it is told to move. */
-export function createManualClock(
-  start = Date.now(),
-  zone = 'America/Chicago',
-) {
+export function createManualClock(start = Date.now(), zone = TIME_ZONE) {
   const timers = new Set<{due: number; task: () => void}>();
   let elapsed = 0;
   let offset = start;

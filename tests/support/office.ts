@@ -4,8 +4,7 @@ import {emulatedServer} from '../../dev/office/server';
 import * as operations from '../../functions/operations';
 import type {Driver} from '../../src/domain/people';
 import {dateInZone, HOUR} from '../../src/domain/time';
-
-export const TIME_ZONE = 'America/Chicago';
+import {TIME_ZONE} from './morning';
 
 const RECIPIENTS = [
   'Margaret Ellison',

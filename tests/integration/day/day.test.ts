@@ -1,6 +1,7 @@
 import {DAY, dateInZone, MINUTE} from '../../../src/domain/time';
 import {createManualClock} from '../../support/manualClock';
-import {stopInput, TIME_ZONE} from '../../support/office';
+import {TIME_ZONE} from '../../support/morning';
+import {stopInput} from '../../support/office';
 import {createPhone, eventually, type Phone} from '../../support/phone';
 import {never} from '../../support/phone/link';
 import {startWorkday} from '../../support/workday';

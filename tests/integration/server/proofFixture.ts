@@ -3,7 +3,8 @@ import {hashCompletion} from '../../../src/domain/completion';
 import {hashBytes} from '../../../src/domain/media';
 import {paths} from '../../../src/domain/paths';
 import {dateInZone, toStored} from '../../../src/domain/time';
-import {TIME_ZONE, unique} from '../../support/office';
+import {TIME_ZONE} from '../../support/morning';
+import {unique} from '../../support/office';
 
 /** More than ten, so that their names sort differently as text and as numbers. */
 const CHUNKS = 12;

@@ -4,6 +4,7 @@ import type {Driver} from '../../../src/domain/people';
 import {SECOND} from '../../../src/domain/time';
 import type {SessionState} from '../../../src/services/session/types';
 import {createManualClock} from '../../support/manualClock';
+import {NINE_AM} from '../../support/morning';
 import {createPhone} from '../../support/phone';
 import {overWire} from '../../support/phone/wire';
 import type {Model} from '../model/model';
@@ -18,7 +19,6 @@ interface Surroundings {
   project: Project;
   traffic: Traffic;
   model: Model;
-  morning: number;
 }
 
 function newRun() {
@@ -33,13 +33,13 @@ function newRun() {
 export async function createHandset(
   name: string,
   firstHolder: Driver,
-  {project, traffic, model, morning}: Surroundings,
+  {project, traffic, model}: Surroundings,
 ) {
   const {report} = model;
   let holder = firstHolder;
   const phone = await createPhone({
     project,
-    clock: createManualClock(morning),
+    clock: createManualClock(NINE_AM),
     listeners: ({documentsFor}) =>
       createStreams(traffic, query =>
         overWire(

@@ -1,5 +1,6 @@
-import {dateInZone, DAY, HOUR, MINUTE, SECOND} from '../../../src/domain/time';
-import {createOffice, TIME_ZONE} from '../../support/office';
+import {dateInZone, MINUTE, SECOND} from '../../../src/domain/time';
+import {NINE_AM, TIME_ZONE} from '../../support/morning';
+import {createOffice} from '../../support/office';
 import type {Interceptor} from '../../support/phone/link';
 import {createModel} from '../model/model';
 import type {Report} from '../report';
@@ -17,9 +18,7 @@ export async function createWorld(
   report: Report,
   tamper?: Interceptor,
 ) {
-  // The same hour whenever it runs, so that a seed meets midnight always or never.
-  const morning = Math.floor(Date.now() / DAY) * DAY + 15 * HOUR;
-  const date = dateInZone(morning, TIME_ZONE);
+  const date = dateInZone(NINE_AM, TIME_ZONE);
   const office = await createOffice({}, project.server);
   const drivers = [await office.addDriver(), await office.addDriver()];
   const routes = [
@@ -34,7 +33,7 @@ export async function createWorld(
   const traffic = createTraffic(report);
   const handsets = await Promise.all(
     ['phone 1', 'phone 2'].map(name =>
-      createHandset(name, drivers[0], {project, traffic, model, morning}),
+      createHandset(name, drivers[0], {project, traffic, model}),
     ),
   );
   if (tamper) {

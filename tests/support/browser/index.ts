@@ -1,6 +1,7 @@
 import {test as base, expect} from '@playwright/test';
 import type {Driver} from '../../../src/domain/people';
-import {createOffice, TIME_ZONE, type Office} from '../office';
+import {TIME_ZONE} from '../morning';
+import {createOffice, type Office} from '../office';
 import {createBrowserPhone, type BrowserPhone} from './phone';
 
 /** A status bar with a notch, and a home bar. */
