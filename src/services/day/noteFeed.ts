@@ -23,7 +23,8 @@ export function feedNotes(
     const known = fetched;
     const stopIds = [...server.stops().keys()];
     const missing = stopIds.filter(id => !known.has(id));
-    if (missing.length === 0 && stopIds.length === known.size) {
+    if (missing.length === 0) {
+      fetched = new Set(stopIds);
       return;
     }
     const answers = await Promise.all(

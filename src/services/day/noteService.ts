@@ -22,10 +22,10 @@ export async function createNoteService(
   const lastSeen = new Map<string, Note>();
   const pathOf = (note: Note): string =>
     paths.own(identity.driverId, 'notes', note.id);
+  const hasStop = (note: Note): boolean => server.stops().has(note.stopId);
 
   /** Keeps the later version of each, and lets notes leave the phone with their stops. */
   async function store(tx: Transaction, notes: Note[]): Promise<void> {
-    const hasStop = (note: Note): boolean => server.stops().has(note.stopId);
     const later = notes.filter(
       note =>
         hasStop(note) &&
@@ -114,7 +114,16 @@ export async function createNoteService(
     });
   }
 
+  /** If the disk is full, the next change to the day, or the next launch, tries again. */
+  function dropStopless(): void {
+    if (![...table.get().values()].every(hasStop)) {
+      database.transaction(tx => store(tx, [])).catch(() => undefined);
+    }
+  }
+
   publish();
+  dropStopless();
+  server.saved.subscribe(dropStopless);
   outbox.waiting.subscribe(publish);
   feedNotes(core, server, store);
   core.onPurge(async tx => {

@@ -1,5 +1,5 @@
 import {LIMITS} from '../../../src/domain/limits';
-import {MINUTE} from '../../../src/domain/time';
+import {DAY, MINUTE} from '../../../src/domain/time';
 import {createPhone, eventually, type Phone} from '../../support/phone';
 import {startWorkday} from '../../support/workday';
 
@@ -107,4 +107,20 @@ test('a note can be edited or deleted just after its stop has left the phone', a
     {text: 'Ramp is salted'},
     {deleted: true},
   ]);
+});
+
+test('notes leave the phone with its last stop, even one that goes at an offline launch', async () => {
+  const {office, stops, phone} = await startWorkday({stops: 1});
+  const {notes, sync} = phone.workspace;
+  await notes.save({id: 'note', stopId: stops[0].id, text: 'Ramp is icy'});
+  await office.cancelStop(stops[0]);
+  await sync.syncNow();
+
+  phone.kill();
+  phone.setNetwork('offline');
+  phone.clock.jump(DAY);
+  await phone.restart();
+
+  expect(phone.workspace.day.state.get().stops).toEqual({});
+  await eventually(() => expect(notesOn(phone)).toEqual([]));
 });
