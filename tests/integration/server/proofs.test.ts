@@ -1,6 +1,8 @@
 import {fetchProof, listProofs} from '../../../functions/operations';
 import {hashBytes} from '../../../src/domain/media';
 import {paths} from '../../../src/domain/paths';
+import {dateInZone, DAY} from '../../../src/domain/time';
+import {NINE_AM, TIME_ZONE} from '../../support/morning';
 import {createOffice} from '../../support/office';
 import {storeProof} from './proofFixture';
 import {auditLog, createQuietOffice} from './support';
@@ -85,15 +87,16 @@ test('a malformed completion is still handed over, with its sound files', async 
 });
 
 test("pages hold each of the organization's proofs in the range once", async () => {
+  const morningOf = day => NINE_AM - (100 - day) * DAY;
   const on = (day, some = office, where = stop) =>
-    storeProof(some, where, {at: Date.UTC(2020, 2, day, 18)});
+    storeProof(some, where, {at: morningOf(day)});
   const inside = await Promise.all([10, 11, 11, 11, 12].map(day => on(day)));
   const other = await createOffice({}, desk);
   await Promise.all([on(9), on(13), on(11, other, await stopIn(other))]);
 
   const pages = await pagesOf({
-    from: '2020-03-10',
-    to: '2020-03-12',
+    from: dateInZone(morningOf(10), TIME_ZONE),
+    to: dateInZone(morningOf(12), TIME_ZONE),
     pageSize: 2,
   });
   expect(pages.map(page => page.length)).toEqual([2, 2, 1]);
